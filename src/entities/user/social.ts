@@ -1,0 +1,48 @@
+import * as z from 'zod';
+
+import type { Privacy } from './user';
+
+export const MAX_COMMENT_LENGTH = 500;
+
+export type FollowStatus = 'pending' | 'accepted';
+
+export interface Follow {
+  followerId: string;
+  followeeId: string;
+  status: FollowStatus;
+  createdAt: number;
+}
+
+export function getFollowId(followerId: string, followeeId: string): string {
+  return `${followerId}_${followeeId}`;
+}
+
+export function getInitialFollowStatus(followeePrivacy: Privacy): FollowStatus {
+  return followeePrivacy === 'public' ? 'accepted' : 'pending';
+}
+
+export interface Comment {
+  id: string;
+  logId: string;
+  logOwnerId: string;
+  userId: string;
+  body: string;
+  createdAt: number;
+}
+
+export const commentBodySchema = z
+  .string()
+  .trim()
+  .min(1, 'Write a comment first')
+  .max(MAX_COMMENT_LENGTH, `Keep the comment to ${MAX_COMMENT_LENGTH} characters`);
+
+export interface Notification {
+  id: string;
+  userId: string;
+  actorId: string;
+  kind: 'follow' | 'followRequest' | 'comment' | 'tag';
+  /** A user id for `follow` and `followRequest`; a log id for `comment` and `tag`. */
+  refId: string;
+  read: boolean;
+  createdAt: number;
+}
