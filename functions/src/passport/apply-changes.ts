@@ -1,0 +1,109 @@
+import { createHash } from 'node:crypto';
+
+import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
+
+import {
+  EMPTY_REFERENCE_DATA,
+  getAccoladeKey,
+  getLogId,
+  removeDuplicates,
+  tallyLoggedGames,
+  type Accolade,
+  type Game,
+  type LogContent,
+  type PlayerLine,
+  type ReferenceData,
+} from '@/entities';
+
+import { tryConditionalWrite } from '../write-conflict';
+import { addTallyWrites, getTallyRef, readTally, type TallyEntry, type TallyState } from './tally-state';
+
+const CHANGE_BATCH_SIZE = 200;
+
+export function getChangeQueue(db: Firestore, userId: string) {
+  return getTallyRef(db, userId).collection('changes');
+}
+
+async function readReferenceData(db: Firestore): Promise<ReferenceData> {
+  const json = (await db.doc('catalogue/reference').get()).get('json') as string | undefined;
+  return json ? (JSON.parse(json) as ReferenceData) : EMPTY_REFERENCE_DATA;
+}
+
+/** Reads the current state of one log. Returns undefined unless it is Attended. */
+async function readEntry(db: Firestore, userId: string, gameId: string): Promise<TallyEntry | undefined> {
+  const logId = getLogId(userId, gameId);
+  const log = (await db.collection('gameLogs').doc(logId).get()).data() as LogContent | undefined;
+  if (log?.status !== 'attended') return undefined;
+
+  const [game, boxScore] = await db.getAll(
+    db.collection('games').doc(gameId),
+    db.collection('playerLines').doc(gameId),
+  );
+  if (!game?.exists) return undefined;
+  const lines = (boxScore?.get('lines') ?? []) as Pick<PlayerLine, 'playerId'>[];
+  return {
+    log: { id: logId, gameId, status: log.status, isSpecial: log.isSpecial },
+    game: { ...game.data(), id: gameId } as Game,
+    playerIds: lines.map((line) => line.playerId),
+  };
+}
+
+function tallyEntries(entries: TallyEntry[], reference: ReferenceData) {
+  // The server stores counts and accolades, which depend on player ids but not on names or stats.
+  const playerLines = entries.flatMap(({ game, playerIds }) =>
+    playerIds.map((playerId) => ({ gameId: game.id, playerId, playerName: '', teamId: '', stats: {} })),
+  );
+  return tallyLoggedGames(entries, reference, playerLines);
+}
+
+/** A key can contain user-typed text. It is hashed unless it is already a short, valid document id. */
+function getAccoladeId(userId: string, accolade: Accolade): string {
+  const key = getAccoladeKey(accolade);
+  return `${userId}_${/^[\w.-]{1,200}$/.test(key) ? key : createHash('sha256').update(key).digest('hex')}`;
+}
+
+/** Adds a write to `batch` for each accolade that differs from `storedById`, and returns its successor. */
+function addAccoladeWrites(
+  db: Firestore,
+  batch: WriteBatch,
+  userId: string,
+  accolades: Accolade[],
+  storedById: TallyState['accoladesById'],
+): TallyState['accoladesById'] {
+  const currentById: TallyState['accoladesById'] = {};
+  for (const accolade of accolades) {
+    const id = getAccoladeId(userId, accolade);
+    currentById[id] = JSON.stringify(accolade);
+    if (currentById[id] !== storedById[id])
+      batch.set(db.collection('accolades').doc(id), { ...accolade, userId });
+  }
+  for (const id of Object.keys(storedById)) {
+    if (!(id in currentById)) batch.delete(db.collection('accolades').doc(id));
+  }
+  return currentById;
+}
+
+/** Applies one batch of queued changes atomically. After a write conflict, the changes stay queued. */
+export async function applyQueuedChanges(db: Firestore, userId: string): Promise<void> {
+  // The tally is read first, so that its precondition covers every later read.
+  const { state, parts } = await readTally(db, userId);
+  const changes = await getChangeQueue(db, userId).limit(CHANGE_BATCH_SIZE).get();
+  if (changes.empty) return;
+
+  const { entriesByGameId } = state;
+  const gameIds = removeDuplicates(changes.docs.map((change) => change.get('gameId') as string));
+  await Promise.all(
+    gameIds.map(async (gameId) => {
+      const entry = await readEntry(db, userId, gameId);
+      if (entry) entriesByGameId[gameId] = entry;
+      else delete entriesByGameId[gameId];
+    }),
+  );
+  const passport = tallyEntries(Object.values(entriesByGameId), await readReferenceData(db));
+
+  const batch = db.batch().set(db.collection('passports').doc(userId), passport.counts);
+  const accoladesById = addAccoladeWrites(db, batch, userId, passport.accolades, state.accoladesById);
+  addTallyWrites(db, batch, userId, { parts, state: { entriesByGameId, accoladesById } });
+  for (const change of changes.docs) batch.delete(change.ref);
+  await tryConditionalWrite(batch.commit());
+}
