@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Directory, Paths } from 'expo-file-system';
+import { getReactNativePersistence, type Persistence } from 'firebase/auth';
+
+import type { DeviceServices } from '../../interfaces';
+import { createDeviceCameraRoll } from './camera-roll';
+import { createDeviceFileStore } from './file-store';
+import { imageTools } from './image-tools';
+
+export function createAuthPersistence(): Persistence {
+  return getReactNativePersistence(AsyncStorage);
+}
+
+export function createDeviceServices(): DeviceServices {
+  return {
+    storage: AsyncStorage,
+    stagedPhotos: createDeviceFileStore(new Directory(Paths.document, 'staged-photos')),
+    // Neither iOS nor Android backs up the cache directory.
+    scanCache: createDeviceFileStore(new Directory(Paths.cache, 'scan-cache')),
+    cameraRoll: createDeviceCameraRoll(),
+    images: imageTools,
+  };
+}

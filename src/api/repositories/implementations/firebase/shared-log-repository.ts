@@ -1,0 +1,54 @@
+import { arrayUnion, doc } from 'firebase/firestore';
+
+import { parseLogId, splitIntoChunks, type GameLog } from '@/entities';
+
+import { getErrorCode, MAX_AUTHORS_PER_QUERY, type SharedLogRepository } from '../../interfaces';
+import { toEntity } from '../../mappers/documents';
+import type { FirebaseClient } from './firebase-client';
+import { buildAccoladesQuery, buildGameLogsQuery, buildTaggedLogsQuery, buildTimelineQuery } from './queries';
+
+export function createSharedLogRepository({
+  db,
+  readDocument,
+  runQuery,
+  commitTransaction,
+}: FirebaseClient): SharedLogRepository {
+  return {
+    async getLog(logId) {
+      try {
+        const snapshot = await readDocument('gameLogs', logId);
+        return snapshot.exists() ? toEntity<GameLog>(snapshot) : null;
+      } catch (error) {
+        if (getErrorCode(error) === 'denied') return null;
+        throw error;
+      }
+    },
+    listTimeline: (authorIds, cursor, pageSize) =>
+      runQuery(buildTimelineQuery(db, authorIds, cursor, pageSize)),
+    async listLogsOfGame(gameId, authorIds) {
+      const chunks = splitIntoChunks(authorIds, MAX_AUTHORS_PER_QUERY);
+      return (
+        await Promise.all(chunks.map((chunk) => runQuery<GameLog>(buildGameLogsQuery(db, gameId, chunk))))
+      ).flat();
+    },
+    listTaggedLogs: (userId, cursor, pageSize) =>
+      runQuery(buildTaggedLogsQuery(db, userId, cursor, pageSize)),
+    getHiddenTagLogIds: async (userId) =>
+      ((await readDocument('prefs', userId)).get('hiddenTagLogIds') as string[] | undefined) ?? [],
+    hideTag: (userId, logId) =>
+      commitTransaction(async (transaction) => {
+        const prefs = await transaction.get(doc(db, 'prefs', userId));
+        // `hiddenTagOwnerIds` lets account deletion find the log ids that contain the deleted user's id.
+        const update = {
+          hiddenTagLogIds: arrayUnion(logId),
+          hiddenTagOwnerIds: arrayUnion(parseLogId(logId).userId),
+        };
+        transaction.set(prefs.ref, update, { merge: true });
+      }),
+    async getPassportCounts(userId) {
+      const snapshot = await readDocument('passports', userId);
+      return { games: 0, venues: 0, cities: 0, teams: 0, players: 0, ...snapshot.data() };
+    },
+    listAccolades: (userId) => runQuery(buildAccoladesQuery(db, userId)),
+  };
+}

@@ -1,0 +1,43 @@
+import type { Accolade, Game, GameLog, LogContent, PassportCounts, Photo } from '@/entities';
+
+/** Firestore's limit for the values of an `in` filter. */
+export const MAX_AUTHORS_PER_QUERY = 30;
+
+export type ChangeCursor = Pick<GameLog, 'updatedAt' | 'id'>;
+export type TimelineCursor = Pick<GameLog, 'startAt' | 'id'>;
+
+export interface LogWrite {
+  game: Game;
+  content: LogContent;
+  /** True if the device knew of no log for the game. A stored log is then merged, not replaced. */
+  isCreation: boolean;
+  /** The metadata of photos in `content.photoIds` that may not be stored yet. */
+  newPhotos: readonly Photo[];
+}
+
+/** The signed-in user's logs. Both writes are idempotent. */
+export interface OwnLogRepository {
+  saveLog(userId: string, write: LogWrite): Promise<void>;
+  deleteLog(userId: string, gameId: string): Promise<void>;
+  /** Returns logs in ascending `updatedAt` order, starting after `cursor`. */
+  listChangedLogs(userId: string, cursor: ChangeCursor | undefined, pageSize: number): Promise<GameLog[]>;
+  countLogs(userId: string): Promise<number>;
+}
+
+/** Other users' logs and passports. A read rejects with `denied` if privacy forbids it. */
+export interface SharedLogRepository {
+  /** Returns null if the log is missing or private. */
+  getLog(logId: string): Promise<GameLog | null>;
+  /** Returns logs in descending `startAt` order. Accepts up to `MAX_AUTHORS_PER_QUERY` authors. */
+  listTimeline(
+    authorIds: readonly string[],
+    cursor: TimelineCursor | undefined,
+    pageSize: number,
+  ): Promise<GameLog[]>;
+  listLogsOfGame(gameId: string, authorIds: readonly string[]): Promise<GameLog[]>;
+  listTaggedLogs(userId: string, cursor: TimelineCursor | undefined, pageSize: number): Promise<GameLog[]>;
+  getHiddenTagLogIds(userId: string): Promise<string[]>;
+  hideTag(userId: string, logId: string): Promise<void>;
+  getPassportCounts(userId: string): Promise<PassportCounts>;
+  listAccolades(userId: string): Promise<Accolade[]>;
+}

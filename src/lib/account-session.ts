@@ -1,0 +1,37 @@
+import type { Services } from '@/api/repositories/interfaces';
+
+import { createAccountStorage } from './account-storage';
+import { openBoxScoreStore } from './box-scores/box-score-store';
+import { openLogStore } from './logs/log-store';
+import { openQueryCache } from './query-cache';
+
+export type AccountSession = Awaited<ReturnType<typeof openAccountSession>>;
+
+/** Loads everything that the device holds for `userId`. Makes no network request. */
+export async function openAccountSession(userId: string, services: Services) {
+  const storage = createAccountStorage(services.storage, userId);
+  const [queryClient, logStore] = await Promise.all([
+    openQueryCache(storage),
+    openLogStore(userId, storage, services),
+  ]);
+  const boxScoreStore = await openBoxScoreStore(storage, services.catalogue, logStore.state);
+  logStore.state.subscribe(boxScoreStore.syncBoxScores);
+
+  return {
+    userId,
+    storage,
+    queryClient,
+    logStore,
+    boxScoreStore,
+
+    async syncData(): Promise<void> {
+      await logStore.syncLogs();
+      await boxScoreStore.syncBoxScores();
+    },
+
+    /** Removes all cached data. Queued logs and dismissed suggestions stay for the next sign-in. */
+    async clearCaches(): Promise<void> {
+      await Promise.all([storage.closeCache(), services.scanCache.removeFile(userId)]);
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import type { CatalogueRepository } from '@/api/repositories/interfaces';
+import { groupBy, splitIntoChunks, type GameLog } from '@/entities';
+
+import type { AccountStorage } from '../account-storage';
+import { coalesceRuns } from '../concurrency';
+import { UNKNOWN_TIMESTAMP } from '../logs/flush-outbox';
+import type { OwnLogsState } from '../logs/log-store';
+import { createStore, type ReadonlyStore } from '../store';
+import { decodeBoxScores, encodeBoxScores, type BoxScoresByGameId } from './box-score-codec';
+
+const CACHE_NAME = 'box-scores';
+const FETCH_BATCH_SIZE = 250;
+
+export type BoxScoreStore = Awaited<ReturnType<typeof openBoxScoreStore>>;
+
+export function needsBoxScore(log: GameLog): boolean {
+  return log.status === 'attended' && log.source === 'provider';
+}
+
+/** Loads the cached box scores of the user's attended games. A game without one has no lines. */
+export async function openBoxScoreStore(
+  storage: AccountStorage,
+  catalogue: CatalogueRepository,
+  ownLogs: ReadonlyStore<OwnLogsState>,
+) {
+  const json = await storage.readCache(CACHE_NAME);
+  const state = createStore<BoxScoresByGameId>(json ? decodeBoxScores(json) : new Map());
+  const syncError = createStore<unknown>(undefined);
+
+  async function fetchOutdatedBoxScores(): Promise<void> {
+    const { logs, logsByGameId } = ownLogs.getState();
+    const outdatedLogs = logs
+      .map(({ log }) => log)
+      .filter((log) => needsBoxScore(log) && log.updatedAt !== UNKNOWN_TIMESTAMP)
+      .filter((log) => state.getState().get(log.gameId)?.revision !== log.updatedAt);
+
+    for (const batch of splitIntoChunks(outdatedLogs, FETCH_BATCH_SIZE)) {
+      const linesByGameId = groupBy(
+        await catalogue.getPlayerLines(batch.map((log) => log.gameId)),
+        (line) => line.gameId,
+      );
+      const boxScores = new Map([...state.getState()].filter(([gameId]) => logsByGameId.has(gameId)));
+      for (const { gameId, updatedAt } of batch)
+        boxScores.set(gameId, { revision: updatedAt, lines: linesByGameId.get(gameId) ?? [] });
+      state.setState(boxScores);
+      await storage.writeCache(CACHE_NAME, encodeBoxScores(boxScores));
+    }
+  }
+
+  return {
+    state: state as ReadonlyStore<BoxScoresByGameId>,
+    /** The error of the last sync, or undefined if it succeeded. */
+    syncError: syncError as ReadonlyStore<unknown>,
+    /** Fetches the box scores that are missing or older than their log. Never rejects; see `syncError`. */
+    syncBoxScores: coalesceRuns(async () => {
+      if (!ownLogs.getState().isComplete) return;
+      await fetchOutdatedBoxScores().then(() => syncError.setState(undefined), syncError.setState);
+    }),
+  };
+}

@@ -1,0 +1,61 @@
+import type { ServiceErrorCode } from '@/api/repositories/interfaces';
+import type { Game, LogContent, Photo } from '@/entities';
+
+import type { AccountStorage } from '../account-storage';
+import { createMutex } from '../concurrency';
+import { createStore } from '../store';
+
+const TABLE = 'outbox';
+
+/** The unsent changes to one game's log. Later changes are merged into the same entry. */
+export interface OutboxEntry {
+  game: Game;
+  /** If true, the stored log is deleted before `content` is saved, so that its comments are removed. */
+  deletesStoredLog: boolean;
+  /** See `LogWrite.isCreation`. */
+  isCreation: boolean;
+  /** Absent for a deletion. */
+  content?: LogContent;
+  /** Staged photos that may not be in the MediaStore yet. */
+  newPhotos: Photo[];
+  removedPhotoIds: string[];
+  /** Set when the server refused the entry. It is not sent again until the user acts on it. */
+  rejection?: ServiceErrorCode;
+}
+
+export type OutboxEntries = ReadonlyMap<string, OutboxEntry>;
+export type Outbox = ReturnType<typeof createOutbox>;
+
+/** A durable queue with one entry per game id. A change is visible only after it has been stored. */
+export function createOutbox(storage: AccountStorage) {
+  const store = createStore<OutboxEntries>(new Map());
+  const runExclusive = createMutex();
+
+  return {
+    getEntries: store.getState,
+    subscribe: store.subscribe,
+
+    loadEntries: (): Promise<void> =>
+      runExclusive(async () => {
+        const entries = await storage.listRecords<OutboxEntry>(TABLE);
+        store.setState(new Map(entries.map((entry) => [entry.game.id, entry])));
+      }),
+
+    /** Applies the changes that `getChanges` derives from the current entries. Undefined removes an entry. */
+    updateEntries: (
+      getChanges: (entries: OutboxEntries) => [gameId: string, entry: OutboxEntry | undefined][],
+    ): Promise<void> =>
+      runExclusive(async () => {
+        const changes = getChanges(store.getState());
+        if (changes.length === 0) return;
+        const writes = changes.flatMap(([gameId, entry]) => (entry ? [[gameId, entry] as const] : []));
+        const removedIds = changes.flatMap(([gameId, entry]) => (entry ? [] : gameId));
+        await storage.writeRecords(TABLE, writes);
+        await storage.removeRecords(TABLE, removedIds);
+
+        const entries = new Map([...store.getState(), ...writes]);
+        for (const gameId of removedIds) entries.delete(gameId);
+        store.setState(entries);
+      }),
+  };
+}
