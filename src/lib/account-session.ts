@@ -17,6 +17,13 @@ export async function openAccountSession(userId: string, services: Services) {
   const boxScoreStore = await openBoxScoreStore(storage, services.catalogue, logStore.state);
   logStore.state.subscribe(boxScoreStore.syncBoxScores);
 
+  /** The scan cache is a location history, so it must not outlast the permission that produced it. */
+  async function removeScanCacheIfDenied(): Promise<void> {
+    if (!(await services.scanCache.listFiles()).includes(userId)) return;
+    const access = await services.cameraRoll.getAccess();
+    if (access !== 'granted' && access !== 'limited') await services.scanCache.removeFile(userId);
+  }
+
   return {
     userId,
     storage,
@@ -25,7 +32,7 @@ export async function openAccountSession(userId: string, services: Services) {
     boxScoreStore,
 
     async syncData(): Promise<void> {
-      await logStore.syncLogs();
+      await Promise.allSettled([logStore.syncLogs(), removeScanCacheIfDenied()]);
       await boxScoreStore.syncBoxScores();
     },
 

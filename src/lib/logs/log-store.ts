@@ -75,9 +75,10 @@ function listKnownPhotoIds(stored: LoggedGame | undefined, queued: OutboxEntry |
 
 function mergeChange(
   { game, content, newPhotos }: LogChange,
-  stored: LoggedGame | undefined,
+  replica: ReplicaState,
   queued: OutboxEntry | undefined,
 ): OutboxEntry {
+  const stored = replica.logsByGameId.get(game.id);
   const keptIds = content?.photoIds ?? [];
   return {
     game,
@@ -85,7 +86,7 @@ function mergeChange(
     deletesStoredLog: !content || (queued?.deletesStoredLog ?? false),
     newPhotos: [...(queued?.newPhotos ?? []), ...newPhotos].filter((photo) => keptIds.includes(photo.id)),
     removedPhotoIds: listKnownPhotoIds(stored, queued).filter((id) => !keptIds.includes(id)),
-    isCreation: !stored && !queued,
+    isCreation: !stored && (!queued || !replica.isComplete),
   };
 }
 
@@ -138,10 +139,7 @@ export async function openLogStore(userId: string, storage: AccountStorage, serv
     await outbox.updateEntries((entries) =>
       changes.map((change) => {
         const gameId = change.game.id;
-        return [
-          gameId,
-          mergeChange(change, replica.getState().logsByGameId.get(gameId), entries.get(gameId)),
-        ];
+        return [gameId, mergeChange(change, replica.getState(), entries.get(gameId))];
       }),
     );
     void syncLogs();

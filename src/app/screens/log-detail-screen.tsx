@@ -1,0 +1,128 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import TicketX from 'lucide-react-native/icons/ticket-x';
+import Trash from 'lucide-react-native/icons/trash';
+import { useDeferredValue, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { AsyncContent, EmptyState } from '@/components/commons/states';
+import { UserRow } from '@/components/commons/user-row';
+import { Button, IconButton } from '@/components/ui/button';
+import { ScrollBody } from '@/components/ui/scrolling';
+import { useFeedback } from '@/context/feedback-context';
+import { useOwnLogs, useSession } from '@/context/session-context';
+import { useUserById } from '@/context/user-queries';
+import type { Game } from '@/entities';
+import { CommentBox, CommentThread, useCommentDraft } from '@/features/comments';
+import { LogPrompts, LogSummary, useGameCache, useLogActions, useLogById } from '@/features/logs';
+import { BoxScoreSection, useDeletionWarning } from '@/features/passport';
+import { TaggedPeople } from '@/features/people';
+import { FriendsAtGame } from '@/features/timeline';
+import type { OwnLog } from '@/lib/logs/log-store';
+
+import type { ScreenProps } from '../navigation/routes';
+import { useDiscardGuard } from '../navigation/use-discard-guard';
+import { useLinks } from '../navigation/use-links';
+import { StackFrame } from '../screen-frame';
+
+const TITLE = 'Game log';
+
+function LogAuthor({ userId }: { userId: string }) {
+  const { openUser } = useLinks();
+  const { data: author } = useUserById(userId);
+  return author && <UserRow user={author} onOpenUser={openUser} />;
+}
+
+function OwnLogButton({ game }: { game: Game }) {
+  const { openLog, editLog } = useLinks();
+  const { cacheGame } = useGameCache();
+  const ownLog = useOwnLogs().logsByGameId.get(game.id);
+
+  function createLog(): void {
+    cacheGame(game);
+    editLog(game.id);
+  }
+
+  return ownLog ? (
+    <Button variant="outline" label="View your log" onPress={() => openLog(ownLog.log.id)} />
+  ) : (
+    <Button variant="outline" label="Log this game too" onPress={createLog} />
+  );
+}
+
+function LogDetail({ logged, onDeleted }: { logged: OwnLog; onDeleted(): void }) {
+  const { log, game } = logged;
+  const isOwn = useSession().userId === log.userId;
+  const { openLog, openUser, editLog } = useLinks();
+  const { requestConfirmation } = useFeedback();
+  const { deleteLog } = useLogActions();
+  const describeDeletion = useDeletionWarning();
+  const draft = useCommentDraft(log);
+  const liftGuard = useDiscardGuard(draft.isDirty);
+  const scrollRef = useRef<ScrollView>(null);
+  // The sections that need requests render in a second pass, so that the saved log appears first.
+  const isFirstRenderDone = useDeferredValue(true, false);
+
+  async function confirmDeletion(): Promise<void> {
+    if (
+      !(await requestConfirmation({
+        title: 'Delete this log?',
+        message: describeDeletion(log),
+        confirmLabel: 'Delete',
+      }))
+    )
+      return;
+    liftGuard();
+    onDeleted();
+    await deleteLog(game);
+  }
+
+  const ownerActions = (
+    <>
+      <IconButton icon={Pencil} label="Edit log" onPress={() => editLog(game.id)} />
+      <IconButton icon={Trash} label="Delete log" onPress={confirmDeletion} />
+    </>
+  );
+
+  return (
+    <StackFrame title={TITLE} actions={isOwn && ownerActions}>
+      <ScrollBody ref={scrollRef}>
+        {isOwn ? <LogPrompts onlyGameId={game.id} onEditLog={editLog} /> : <LogAuthor userId={log.userId} />}
+        <LogSummary logged={logged} />
+        {!isOwn && <OwnLogButton game={game} />}
+        {game.source === 'provider' && isFirstRenderDone && (
+          <>
+            <TaggedPeople log={log} onOpenUser={openUser} />
+            <FriendsAtGame gameId={game.id} excludedLogId={log.id} onOpenLog={openLog} />
+            {game.status === 'final' && <BoxScoreSection game={game} />}
+            <CommentThread log={log} onOpenUser={openUser} />
+          </>
+        )}
+      </ScrollBody>
+      {game.source === 'provider' && (
+        <CommentBox
+          draft={draft}
+          onPosted={() => requestAnimationFrame(() => scrollRef.current?.scrollToEnd())}
+        />
+      )}
+    </StackFrame>
+  );
+}
+
+export function LogDetailScreen({ route, navigation }: ScreenProps<'LogDetail'>) {
+  const result = useLogById(route.params.logId);
+  if (result.data)
+    return <LogDetail key={result.data.log.id} logged={result.data} onDeleted={() => navigation.goBack()} />;
+  return (
+    <StackFrame title={TITLE}>
+      <AsyncContent result={result}>
+        {() => (
+          <EmptyState
+            icon={TicketX}
+            title="This log isn't available"
+            hint="It was deleted, or it's only for followers."
+          />
+        )}
+      </AsyncContent>
+    </StackFrame>
+  );
+}

@@ -1,0 +1,53 @@
+import { useCatalogue } from '@/context/catalogue-context';
+import { SeasonChecklist, SubjectSearch, useSeasonSelection } from '@/features/game-picker';
+import { RequireCatalogue } from '@/components/commons/require-catalogue';
+
+import type { ScreenProps } from '../navigation/routes';
+import { useDiscardGuard } from '../navigation/use-discard-guard';
+import { useLinks } from '../navigation/use-links';
+import { StackFrame } from '../screen-frame';
+
+export function SeasonSearchScreen() {
+  const { pushScreen, openManualEntry } = useLinks();
+  return (
+    <StackFrame title="Add a season" subtitle="Pick a team or venue, then tick the games">
+      <RequireCatalogue onEnterManually={openManualEntry}>
+        <SubjectSearch
+          onSelect={(subject) => pushScreen('Season', subject)}
+          onEnterManually={openManualEntry}
+        />
+      </RequireCatalogue>
+    </StackFrame>
+  );
+}
+
+export function SeasonScreen({ route: { params: subject } }: ScreenProps<'Season'>) {
+  const { openTab, openManualEntry } = useLinks();
+  const { reference } = useCatalogue();
+  const selection = useSeasonSelection();
+  const liftGuard = useDiscardGuard(selection.gamesById.size > 0);
+  const venue = subject.kind === 'venue' ? reference.venuesById.get(subject.id) : undefined;
+  const team = reference.teams.find(({ id, homeVenueId }) => subject.id === (venue ? homeVenueId : id));
+  const sport = reference.leaguesById.get(team?.leagueId ?? '')?.sport;
+  const enterManually = () =>
+    openManualEntry(venue ? { sport, venue: venue.name } : { sport, homeTeam: team?.name });
+
+  function handleSaved(): void {
+    liftGuard();
+    const hasPastGame = [...selection.gamesById.values()].some((game) => game.startAt <= Date.now());
+    openTab(hasPastGame ? 'Passport' : 'Profile');
+  }
+
+  return (
+    <StackFrame title={(venue ?? team)?.name ?? 'Add a season'}>
+      <RequireCatalogue onEnterManually={enterManually}>
+        <SeasonChecklist
+          subject={subject}
+          selection={selection}
+          onSaved={handleSaved}
+          onEnterManually={enterManually}
+        />
+      </RequireCatalogue>
+    </StackFrame>
+  );
+}

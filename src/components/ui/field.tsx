@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './text';
+
+export function ErrorText({ message }: { message: string | undefined }) {
+  if (!message) return null;
+  return (
+    <Text role="alert" aria-live="polite" variant="caption" tone="danger">
+      {message}
+    </Text>
+  );
+}
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  accessory?: ReactNode;
+  children: ReactNode;
+}
+
+export function Field({ label, hint, error, accessory, children }: FieldProps) {
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row justify-between gap-2">
+        <Text variant="label" className="shrink">
+          {label}
+        </Text>
+        {accessory}
+      </View>
+      {children}
+      <ErrorText message={error} />
+      {hint !== undefined && !error && <Text variant="caption">{hint}</Text>}
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import { AsyncContent } from '@/components/commons/states';
+import { Section } from '@/components/ui/section';
+
+import { useAccountEmail } from '../hooks/use-account';
+import { CredentialsForm } from './credentials-form';
+
+/** Firebase requires a recent sign-in before a password change or an account deletion. */
+export function IdentityCheck({ onConfirmed }: { onConfirmed(): void }) {
+  const email = useAccountEmail();
+  return (
+    <Section title="Confirm it's you">
+      <AsyncContent result={email}>
+        {(address) => <CredentialsForm fixedEmail={address} submitLabel="Confirm" onSignedIn={onConfirmed} />}
+      </AsyncContent>
+    </Section>
+  );
+}

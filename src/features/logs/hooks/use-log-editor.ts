@@ -1,0 +1,106 @@
+import { useState } from 'react';
+
+import { useCatalogue } from '@/context/catalogue-context';
+import { useSession } from '@/context/session-context';
+import {
+  createDefaultLogContent,
+  createEmptyLogContent,
+  createLogContentSchema,
+  createManualGameId,
+  createManualGameSchema,
+  getDeviceTimeZone,
+  getLogId,
+  toDeviceDate,
+  toLogContent,
+  toManualGameValues,
+  type Game,
+  type LocalDate,
+  type LogContent,
+  type LogStatus,
+  type ManualGameValues,
+} from '@/entities';
+import { useForm } from '@/lib/hooks/use-form';
+
+export type ManualGameDefaults = Partial<Pick<ManualGameValues, 'sport' | 'date' | 'venue' | 'homeTeam'>>;
+export type LogFormValues = LogContent & { newPhotoUris: string[] };
+export type LogEditorState = ReturnType<typeof useLogEditor>;
+
+function createManualGameValues({
+  sport = 'other',
+  date = toDeviceDate(Date.now()),
+  venue = '',
+  homeTeam = '',
+}: ManualGameDefaults): ManualGameValues {
+  return {
+    sport,
+    date,
+    venue,
+    homeTeam,
+    awayTeam: '',
+    city: '',
+    country: '',
+    time: '',
+    homeScore: '',
+    awayScore: '',
+  };
+}
+
+function getDefaultStatus(date: LocalDate): LogStatus {
+  return date > toDeviceDate(Date.now()) ? 'going' : 'attended';
+}
+
+/** State of the log form. Without `game`, the form also creates a manual game. */
+export function useLogEditor(game: Game | undefined, manualDefaults: ManualGameDefaults = {}) {
+  const { userId, logStore } = useSession();
+  const { reference } = useCatalogue();
+  const manualGame = game?.source === 'manual' ? game : undefined;
+  const providerGame = game?.source === 'provider' ? game : undefined;
+  const [gameId] = useState(() => game?.id ?? createManualGameId(userId));
+  const [existingContent] = useState(() => {
+    const { rejectedByGameId, logsByGameId } = logStore.state.getState();
+    return rejectedByGameId.get(gameId)?.content ?? logsByGameId.get(gameId)?.log;
+  });
+
+  const gameForm = useForm(() =>
+    manualGame ? toManualGameValues(manualGame, reference) : createManualGameValues(manualDefaults),
+  );
+  const logForm = useForm((): LogFormValues => {
+    const defaultContent = game
+      ? createDefaultLogContent(game, Date.now())
+      : createEmptyLogContent(getDefaultStatus(gameForm.values.date));
+    return { ...toLogContent(existingContent ?? defaultContent), newPhotoUris: [] };
+  });
+
+  function setGameDate(date: LocalDate): void {
+    gameForm.setValue('date', date);
+    logForm.setValue('status', getDefaultStatus(date));
+  }
+
+  function saveLog(onSaved: (logId: string) => void): Promise<void> {
+    const now = Date.now();
+    const submitLog = (validGame: Game) =>
+      logForm.submitForm(createLogContentSchema(validGame, now), async (content) => {
+        await logStore.saveLogs([
+          { game: validGame, content, photoSources: logForm.values.newPhotoUris.map((uri) => ({ uri })) },
+        ]);
+        onSaved(getLogId(userId, gameId));
+      });
+    if (providerGame) return submitLog(providerGame);
+
+    const defaultTimeZone = manualGame?.timeZone ?? getDeviceTimeZone();
+    return gameForm.submitForm(
+      createManualGameSchema({ gameId, ownerId: userId, reference, defaultTimeZone, now }),
+      submitLog,
+    );
+  }
+
+  return {
+    providerGame,
+    gameForm,
+    logForm,
+    isEditing: existingContent !== undefined,
+    isDirty: gameForm.isDirty || logForm.isDirty,
+    setGameDate,
+    saveLog,
+  };
+}

@@ -1,0 +1,10 @@
+export { LogEditor } from './components/log-editor';
+export { LogPrompts } from './components/log-prompts';
+export { LogSummary } from './components/log-summary';
+export { UpcomingAndRecentLogs } from './components/upcoming-and-recent-logs';
+export { useGameById, useGameCache } from './hooks/use-game';
+export { useLogActions } from './hooks/use-log-actions';
+export { useLogById } from './hooks/use-log-by-id';
+export { useLogEditor, type ManualGameDefaults } from './hooks/use-log-editor';
+export { usePromptedGameIds } from './hooks/use-prompted-game-ids';
+export { usePhotoFailureToast } from './hooks/use-photo-failure-toast';

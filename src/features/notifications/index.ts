@@ -1,0 +1,2 @@
+export { NotificationList } from './components/notification-list';
+export { useHasUnreadNotifications } from './hooks/use-notification-feed';

@@ -1,0 +1,100 @@
+import Images from 'lucide-react-native/icons/images';
+import Info from 'lucide-react-native/icons/info';
+import { useDeferredValue } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { ScrollBody } from '@/components/ui/scrolling';
+import { Text } from '@/components/ui/text';
+import { useCatalogue } from '@/context/catalogue-context';
+import type { PassportFilter, User } from '@/entities';
+import { formatCount } from '@/lib/format';
+
+import type { PassportData } from '../../hooks/use-passport';
+import type { PassportLinks } from '../../links';
+import { AccoladeShelf } from './accolade-shelf';
+import { HighlightSections } from './highlight-sections';
+import { PassportCover } from './passport-cover';
+import { PassportFilters } from './passport-filters';
+import { StampBookSection } from './stamp-book-section';
+
+interface FirstGameActions {
+  onLogGame(): void;
+  onOpenFinder(): void;
+}
+
+function FirstGamePrompt({ onLogGame, onOpenFinder }: FirstGameActions) {
+  return (
+    <View className="gap-2">
+      <Text variant="emphasis" className="pb-1 text-center">
+        Your passport is waiting for its first stamp
+      </Text>
+      <Button label="Log your first game" onPress={onLogGame} />
+      <Button variant="outline" icon={Images} label="Find games in your photos" onPress={onOpenFinder} />
+    </View>
+  );
+}
+
+interface PassportOverviewProps {
+  user: User;
+  data: PassportData;
+  filter: PassportFilter;
+  onChangeFilter(filter: PassportFilter): void;
+  getLinks(filter: PassportFilter): PassportLinks;
+  /** Absent on another user's passport. */
+  firstGameActions?: FirstGameActions;
+}
+
+export function PassportOverview({
+  user,
+  data,
+  filter,
+  onChangeFilter,
+  getLinks,
+  firstGameActions,
+}: PassportOverviewProps) {
+  const { reference } = useCatalogue();
+  // The sections below the first screenful render in a second, interruptible pass.
+  const isFirstRenderDone = useDeferredValue(true, false);
+  const { allTime, privateGameCount, pendingBoxScoreCount } = data;
+  const hasGames = allTime.games.length > 0;
+  const defaultLeagueId =
+    allTime.games.at(-1)?.league.id ?? reference.teamsById.get(user.favoriteTeamIds[0] ?? '')?.leagueId;
+
+  return (
+    <ScrollBody>
+      <PassportCover user={user} data={data} links={getLinks(filter)} />
+      {privateGameCount > 0 && (
+        <Notice
+          icon={Info}
+          message={`Not shown: ${formatCount(privateGameCount, 'private game')} that ${user.displayName} entered manually.`}
+        />
+      )}
+      {pendingBoxScoreCount > 0 && (
+        <Notice
+          icon={Info}
+          message={`Players from ${formatCount(pendingBoxScoreCount, 'game')} will be added once they download.`}
+        />
+      )}
+      {hasGames ? (
+        <PassportFilters games={allTime.games} filter={filter} onChange={onChangeFilter} />
+      ) : (
+        firstGameActions && <FirstGamePrompt {...firstGameActions} />
+      )}
+      {isFirstRenderDone && (
+        <>
+          <StampBookSection
+            stampBook={allTime.stampBook}
+            defaultLeagueId={defaultLeagueId}
+            links={getLinks({})}
+          />
+          {hasGames && (
+            <AccoladeShelf passport={allTime} privateGameCount={privateGameCount} links={getLinks({})} />
+          )}
+          <HighlightSections passport={data.filtered} links={getLinks(filter)} />
+        </>
+      )}
+    </ScrollBody>
+  );
+}

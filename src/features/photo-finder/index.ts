@@ -1,0 +1,1 @@
+export { PhotoFinder } from './components/photo-finder';

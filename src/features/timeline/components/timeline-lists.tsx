@@ -1,0 +1,83 @@
+import Tag from 'lucide-react-native/icons/tag';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+
+import { Avatar } from '@/components/commons/badges';
+import { EmptyState } from '@/components/commons/states';
+import { Button } from '@/components/ui/button';
+import { LinkRow } from '@/components/ui/rows';
+import { RowSection } from '@/components/ui/section';
+import { useFolloweeIds } from '@/context/user-queries';
+
+import { useFeed, useFolloweeLogsOfGame, useTaggedLogs, useUserLogs } from '../hooks/use-timelines';
+import { TimelineList, type TimelineLinks } from './timeline-list';
+
+const PREVIEW_FRIEND_COUNT = 3;
+
+export function FeedList({
+  onFindPeople,
+  onLogGame,
+  ...links
+}: TimelineLinks & { onFindPeople(): void; onLogGame(): void }) {
+  const timeline = useFeed();
+  const hasFollowees = Boolean(useFolloweeIds().data?.length);
+  const emptyState = (
+    <EmptyState
+      icon={Users}
+      title={hasFollowees ? "Your friends haven't logged a game yet" : 'Follow fans to see their games'}
+      hint="The games they went to, and the ones they're going to, show up here."
+    >
+      <Button label="Find people" onPress={onFindPeople} />
+      <Button variant="link" label="Log a game of your own" onPress={onLogGame} />
+    </EmptyState>
+  );
+  return <TimelineList timeline={timeline} emptyState={emptyState} {...links} />;
+}
+
+export function UserLogList({ userId, ...props }: TimelineLinks & { userId: string; header: ReactElement }) {
+  return (
+    <TimelineList
+      timeline={useUserLogs(userId)}
+      emptyState={<EmptyState icon={Ticket} title="No games logged yet" />}
+      {...props}
+    />
+  );
+}
+
+export function TaggedLogList(links: TimelineLinks) {
+  const emptyState = (
+    <EmptyState
+      icon={Tag}
+      title="No tagged games"
+      hint="When a friend tags you at a game, it shows up here."
+    />
+  );
+  return <TimelineList timeline={useTaggedLogs()} emptyState={emptyState} {...links} />;
+}
+
+export function FriendsAtGame({
+  gameId,
+  excludedLogId,
+  onOpenLog,
+}: {
+  gameId: string;
+  excludedLogId?: string;
+  onOpenLog(logId: string): void;
+}) {
+  const items = useFolloweeLogsOfGame(gameId)?.filter(({ log }) => log.id !== excludedLogId);
+  if (!items?.length) return null;
+  return (
+    <RowSection title="Fans you follow" previewCount={PREVIEW_FRIEND_COUNT}>
+      {items.map(({ log, author }) => (
+        <LinkRow
+          key={log.id}
+          leading={<Avatar user={author} />}
+          title={author.displayName}
+          value={log.status === 'going' ? 'Going' : 'Went'}
+          onPress={() => onOpenLog(log.id)}
+        />
+      ))}
+    </RowSection>
+  );
+}

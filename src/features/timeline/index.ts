@@ -1,0 +1,1 @@
+export { FeedList, FriendsAtGame, TaggedLogList, UserLogList } from './components/timeline-lists';
