@@ -1,8 +1,8 @@
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const features = readdirSync(path.join(__dirname, 'src/features'));
 
@@ -29,6 +29,12 @@ const IMPORT_ZONES = [
   })),
 ];
 
+const IMPORT_ORDER = {
+  groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+  'newlines-between': 'always',
+  alphabetize: { order: 'asc' },
+};
+
 const FIREBASE_IMPORTS = { group: ['firebase/*'], message: 'Only src/api may call Firebase.' };
 const NAVIGATION_IMPORTS = { group: ['@react-navigation/*'], message: 'Only src/app may navigate.' };
 const FEATURE_INTERNALS = { group: ['@/features/*/*'], message: "Import from the feature's index.ts." };
@@ -47,7 +53,10 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
-    rules: { 'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }] },
+    rules: {
+      'import/order': ['error', IMPORT_ORDER],
+      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+    },
   },
   {
     files: ['**/*.ts', '**/*.tsx'],
@@ -56,6 +65,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  // This rule concerns variables that Metro inlines. The tools run in Node.
+  { files: ['dev/tools/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrictImports(['src/**'], [FIREBASE_IMPORTS, NAVIGATION_IMPORTS]),
   restrictImports(['src/app/**'], [FIREBASE_IMPORTS, FEATURE_INTERNALS]),

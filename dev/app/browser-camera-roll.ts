@@ -1,5 +1,3 @@
-import { createStore as createDatabase, get, set } from 'idb-keyval';
-
 import {
   ServiceError,
   type CameraRoll,
@@ -8,10 +6,11 @@ import {
 } from '@/api/repositories/interfaces';
 import { createRandomId, getOrInsert, indexById } from '@/entities';
 import { createStore } from '@/lib/store';
+import { createStore as createDatabase, get, set } from 'idb-keyval';
 
-import type { SamplePhoto } from '../samples/sample-roll';
 import { readExif } from './read-exif';
 import { drawSamplePhoto, loadSamplePhotos } from './sample-photos';
+import type { SamplePhoto } from '../samples/sample-roll';
 
 export interface AddedPhoto extends SamplePhoto {
   file: File;

@@ -1,7 +1,6 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
-
 import { ServiceError, type FileStore } from '@/api/repositories/interfaces';
 import { getOrInsert } from '@/entities';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 
 /** An IndexedDB substitute for expo-file-system, which has no web implementation. */
 export function createBrowserFileStore(directoryName: string): FileStore {

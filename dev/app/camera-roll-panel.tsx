@@ -1,7 +1,6 @@
-import { useState, type CSSProperties } from 'react';
-
 import type { PhotoAccess } from '@/api/repositories/interfaces';
 import { useStore } from '@/lib/hooks/use-store';
+import { useState, type CSSProperties } from 'react';
 
 import type { AddedPhoto, BrowserCameraRoll } from './browser-camera-roll';
 

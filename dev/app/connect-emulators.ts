@@ -1,8 +1,7 @@
+import type { FirebaseSdk } from '@/api/repositories/implementations/firebase/firebase-client';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
-
-import type { FirebaseSdk } from '@/api/repositories/implementations/firebase/firebase-client';
 
 import { HOST, type Ports } from '../environment';
 

@@ -1,8 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Directory, Paths } from 'expo-file-system';
-import { indexedDBLocalPersistence } from 'firebase/auth';
-import { Platform } from 'react-native';
-
 import { createAuthPersistence, createDeviceServices } from '@/api/repositories/implementations/device';
 import { createDeviceFileStore } from '@/api/repositories/implementations/device/file-store';
 import { imageTools } from '@/api/repositories/implementations/device/image-tools';
@@ -10,6 +5,10 @@ import { createBackendServices, initializeFirebase } from '@/api/repositories/im
 import type { CameraRoll, DeviceServices } from '@/api/repositories/interfaces';
 import { createApp } from '@/app/create-app';
 import { parseSettings } from '@/lib/settings';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Directory, Paths } from 'expo-file-system';
+import { indexedDBLocalPersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
 
 import { getPorts, PROJECT_ID } from '../environment';
 import { createBrowserCameraRoll } from './browser-camera-roll';

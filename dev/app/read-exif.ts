@@ -1,5 +1,3 @@
-import { parse } from 'exifr/dist/lite.umd';
-
 import {
   createVenueLocator,
   getDeviceTimeZone,
@@ -9,6 +7,7 @@ import {
   type Coordinates,
   type Venue,
 } from '@/entities';
+import { parse } from 'exifr/dist/lite.umd';
 
 interface ExifTags {
   DateTimeOriginal?: string;

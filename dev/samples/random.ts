@@ -1,6 +1,5 @@
-import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
-
 import { hashText } from '@/entities';
+import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
 
 export type Random = ReturnType<typeof createRandom>;
 

@@ -14,13 +14,13 @@ import {
   type Team,
 } from '@/entities';
 
+import { createRandom } from './random';
+import { generateTeamResult } from './sample-box-scores';
 import {
   readBundledReference,
   type Catalogue,
   type CatalogueGame,
 } from '../../catalogue/read/read-catalogue';
-import { createRandom } from './random';
-import { generateTeamResult } from './sample-box-scores';
 
 interface Calendar {
   /** Month numbers in season order. */

@@ -1,9 +1,8 @@
+import { getLogId, involvesAnyTeam, type Game, type LogContent } from '@/entities';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { getLogId, involvesAnyTeam, type Game, type LogContent } from '@/entities';
-
-import { createAccount, createFollow, createLogs, createProfile, type Admin } from '../tools/admin';
 import { createRandom, type Random } from './random';
+import { createAccount, createFollow, createLogs, createProfile, type Admin } from '../tools/admin';
 
 export const TEST_PASSWORD = 'grandstamp';
 export const TEST_LOGINS = [

@@ -1,7 +1,3 @@
-import { getApps, initializeApp } from 'firebase-admin/app';
-import { getAuth, type Auth } from 'firebase-admin/auth';
-import { FieldValue, getFirestore, type Firestore } from 'firebase-admin/firestore';
-
 import {
   createDefaultLogContent,
   createSearchTokens,
@@ -12,6 +8,9 @@ import {
   type LogContent,
   type ProfileValues,
 } from '@/entities';
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { getAuth, type Auth } from 'firebase-admin/auth';
+import { FieldValue, getFirestore, type Firestore } from 'firebase-admin/firestore';
 
 import { HOST, PROJECT_ID, type Ports } from '../environment';
 

@@ -3,8 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { getPorts, HOST, PROJECT_ID } from '../environment';
-import { TEST_LOGINS } from '../samples/sample-users';
 import { BUILD_DIRECTORY, runProcess, runTool, ToolError } from './processes';
+import { TEST_LOGINS } from '../samples/sample-users';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'release');
 const PLATFORMS = ['ios', 'android'];

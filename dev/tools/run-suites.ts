@@ -4,9 +4,8 @@ import { appendFileSync, mkdirSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
 
-import sirv from 'sirv';
-
 import { memoizeLastCall } from '@/lib/memoize';
+import sirv from 'sirv';
 
 import { getPorts, HOST, TEST_PORT_OFFSET } from '../environment';
 import { getEmulatorVariables } from './admin';

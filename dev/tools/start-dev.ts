@@ -2,6 +2,11 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { connectAdmin } from './admin';
+import { startEmulators } from './emulators';
+import { getDevPortOffset } from './prerequisites';
+import { hasExited, ROOT_DIRECTORY, runTool, startProcess, ToolError } from './processes';
+import { startSmtpCatcher } from './smtp-catcher';
 import { readCatalogue, type Catalogue } from '../../catalogue/read/read-catalogue';
 import { selectGames } from '../../catalogue/read/select-games';
 import { createProgressPrinter } from '../../catalogue/seed/progress';
@@ -9,11 +14,6 @@ import { seedCatalogue } from '../../catalogue/seed/seed-catalogue';
 import { getPorts } from '../environment';
 import { generateSampleCatalogue } from '../samples/sample-seasons';
 import { seedSampleUsers, TEST_LOGINS, TEST_PASSWORD } from '../samples/sample-users';
-import { connectAdmin } from './admin';
-import { startEmulators } from './emulators';
-import { getDevPortOffset } from './prerequisites';
-import { hasExited, ROOT_DIRECTORY, runTool, startProcess, ToolError } from './processes';
-import { startSmtpCatcher } from './smtp-catcher';
 
 const { CATALOGUE_DIR, CATALOGUE_LEAGUES, CATALOGUE_SEASONS } = process.env;
 

@@ -9,14 +9,17 @@ import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/context/services-context';
+import { useOwnLogs } from '@/context/session-context';
+import { formatCount } from '@/lib/format';
 
 function OfflineBanner() {
-  if (useIsOnline()) return null;
+  const { unsyncedCount } = useOwnLogs();
   return (
     <View aria-live="polite" className="flex-row items-center gap-2 bg-warning-surface px-4 py-1.5">
       <Icon as={WifiOff} color="warning" size={14} />
       <Text variant="caption" tone="warning" className="flex-1">
-        No connection. You can still log games.
+        No connection.{' '}
+        {unsyncedCount > 0 ? `${formatCount(unsyncedCount, 'change')} pending.` : 'You can still log games.'}
       </Text>
     </View>
   );
@@ -39,6 +42,7 @@ export function ScreenFrame({
   onBack,
 }: FrameProps & { isTab?: boolean; onBack?(): void }) {
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
       <View
@@ -57,7 +61,7 @@ export function ScreenFrame({
           </View>
           {actions}
         </View>
-        <OfflineBanner />
+        {!isOnline && <OfflineBanner />}
         {children}
       </View>
     </KeyboardAvoidingView>

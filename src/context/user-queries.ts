@@ -1,30 +1,10 @@
-import { queryOptions, useQueries, useQuery, type QueryClient } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 
-import type { Services } from '@/api/repositories/interfaces';
-import { isDefined, MINUTE_MS, type LoggedGame } from '@/entities';
+import { isDefined } from '@/entities';
+import { getFolloweeIdsQueryOptions, getUserQueryOptions } from '@/lib/shared-queries';
 
 import { useServices } from './services-context';
 import { useSession } from './session-context';
-
-const USER_STALE_TIME_MS = 10 * MINUTE_MS;
-
-/** The key prefix of every query whose result depends on follows. Invalidate it after a follow changes. */
-export const FOLLOW_DEPENDENT_KEY = 'follow-dependent';
-
-/** Holds the first page of the feed on the device. */
-export const FEED_SNAPSHOT_KEY = ['feed-snapshot'];
-
-export function findCachedFeedItem(queryClient: QueryClient, logId: string): LoggedGame | undefined {
-  return queryClient.getQueryData<LoggedGame[]>(FEED_SNAPSHOT_KEY)?.find(({ log }) => log.id === logId);
-}
-
-export function getUserQueryOptions({ profiles }: Pick<Services, 'profiles'>, userId: string) {
-  return queryOptions({
-    queryKey: ['user', userId],
-    queryFn: () => profiles.getUser(userId),
-    staleTime: USER_STALE_TIME_MS,
-  });
-}
 
 export function useUserById(userId: string) {
   return useQuery(getUserQueryOptions(useServices(), userId));
@@ -42,13 +22,6 @@ export function useUsersByIds(userIds: readonly string[]) {
       error: results.find(({ error }) => error)?.error,
       refetch: () => Promise.all(results.filter(({ error }) => error).map(({ refetch }) => refetch())),
     }),
-  });
-}
-
-export function getFolloweeIdsQueryOptions({ follows }: Pick<Services, 'follows'>, userId: string) {
-  return queryOptions({
-    queryKey: [FOLLOW_DEPENDENT_KEY, 'followee-ids'],
-    queryFn: () => follows.getFolloweeIds(userId),
   });
 }
 

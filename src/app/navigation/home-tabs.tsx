@@ -13,12 +13,12 @@ import { usePhotoFailureToast, usePromptedGameIds } from '@/features/logs';
 import { useHasUnreadNotifications } from '@/features/notifications';
 import { useStampBanner } from '@/features/passport';
 
+import type { TabParams } from './routes';
+import { useLinks } from './use-links';
 import { LogTab } from '../screens/log-tab';
 import { PassportTab } from '../screens/passport-screens';
 import { ProfileTab } from '../screens/profile-screens';
 import { FeedTab } from '../screens/social-screens';
-import type { TabParams } from './routes';
-import { useLinks } from './use-links';
 
 const TAB_BAR_HEIGHT = 58;
 

@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useThemeColors } from '@/components/ui/theme';
 
+import { HomeTabs } from './home-tabs';
+import { LINKING, type StackParams } from './routes';
 import {
   AboutScreen,
   DeleteAccountScreen,
@@ -22,10 +24,17 @@ import {
   NotificationListScreen,
   TaggedLogsScreen,
 } from '../screens/social-screens';
-import { HomeTabs } from './home-tabs';
-import { LINKING, type StackParams } from './routes';
 
 const Stack = createNativeStackNavigator<StackParams>();
+
+const HOME_STATE = { routes: [{ name: 'Home' }] };
+
+/** The link that launched the app applies to the first sign-in only, not to a later account. */
+let hasHandledLaunchLink = false;
+
+function markLaunchLinkHandled(): void {
+  hasHandledLaunchLink = true;
+}
 
 export function RootNavigator() {
   const { background, line, strong } = useThemeColors();
@@ -34,7 +43,13 @@ export function RootNavigator() {
     colors: { ...DefaultTheme.colors, background, card: background, border: line, text: strong },
   };
   return (
-    <NavigationContainer linking={LINKING} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      linking={LINKING}
+      initialState={hasHandledLaunchLink ? HOME_STATE : undefined}
+      onReady={markLaunchLinkHandled}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="LogForm" component={LogFormScreen} />

@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { FOLLOW_DEPENDENT_KEY } from '@/context/user-queries';
 import { MINUTE_MS } from '@/entities';
+import { FOLLOW_DEPENDENT_KEY } from '@/lib/shared-queries';
 
 const MAX_AGE_MS = 2 * MINUTE_MS;
 

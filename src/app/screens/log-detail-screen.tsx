@@ -11,7 +11,7 @@ import { ScrollBody } from '@/components/ui/scrolling';
 import { useFeedback } from '@/context/feedback-context';
 import { useOwnLogs, useSession } from '@/context/session-context';
 import { useUserById } from '@/context/user-queries';
-import type { Game } from '@/entities';
+import { parseLogId, type Game } from '@/entities';
 import { CommentBox, CommentThread, useCommentDraft } from '@/features/comments';
 import { LogPrompts, LogSummary, useGameCache, useLogActions, useLogById } from '@/features/logs';
 import { BoxScoreSection, useDeletionWarning } from '@/features/passport';
@@ -108,21 +108,36 @@ function LogDetail({ logged, onDeleted }: { logged: OwnLog; onDeleted(): void })
   );
 }
 
+/** A new log that the server refused is not among the user's logs, but it can still be fixed from here. */
+function MissingLog({ logId }: { logId: string }) {
+  const { editLog } = useLinks();
+  const { userId } = useSession();
+  const { rejectedByGameId } = useOwnLogs();
+  const { userId: ownerId, gameId } = parseLogId(logId);
+  if (ownerId !== userId || !rejectedByGameId.has(gameId)) {
+    return (
+      <EmptyState
+        icon={TicketX}
+        title="This log isn't available"
+        hint="It was deleted, or it's only for followers."
+      />
+    );
+  }
+  return (
+    <ScrollBody>
+      <LogPrompts onlyGameId={gameId} onEditLog={editLog} />
+    </ScrollBody>
+  );
+}
+
 export function LogDetailScreen({ route, navigation }: ScreenProps<'LogDetail'>) {
-  const result = useLogById(route.params.logId);
+  const { logId } = route.params;
+  const result = useLogById(logId);
   if (result.data)
-    return <LogDetail key={result.data.log.id} logged={result.data} onDeleted={() => navigation.goBack()} />;
+    return <LogDetail key={logId} logged={result.data} onDeleted={() => navigation.goBack()} />;
   return (
     <StackFrame title={TITLE}>
-      <AsyncContent result={result}>
-        {() => (
-          <EmptyState
-            icon={TicketX}
-            title="This log isn't available"
-            hint="It was deleted, or it's only for followers."
-          />
-        )}
-      </AsyncContent>
+      <AsyncContent result={result}>{() => <MissingLog logId={logId} />}</AsyncContent>
     </StackFrame>
   );
 }

@@ -1,6 +1,6 @@
+import { RequireCatalogue } from '@/components/commons/require-catalogue';
 import { useCatalogue } from '@/context/catalogue-context';
 import { SeasonChecklist, SubjectSearch, useSeasonSelection } from '@/features/game-picker';
-import { RequireCatalogue } from '@/components/commons/require-catalogue';
 
 import type { ScreenProps } from '../navigation/routes';
 import { useDiscardGuard } from '../navigation/use-discard-guard';

@@ -1,5 +1,5 @@
-import { formatMonth, joinWithAnd } from '@/lib/format';
 import { addDays, type CatalogueManifest, type League } from '@/entities';
+import { formatMonth, joinWithAnd } from '@/lib/format';
 
 /** Longer than any off-season, and shorter than an off-season plus a missing season. */
 const MAX_OFF_SEASON_DAYS = 330;

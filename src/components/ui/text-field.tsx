@@ -8,7 +8,6 @@ import { IconButton } from './button';
 import { Field, type FieldProps } from './field';
 import { Icon } from './icon';
 import { Text } from './text';
-import { useThemeColors } from './theme';
 
 const COUNTER_THRESHOLD_RATIO = 0.8;
 const MAX_SEARCH_LENGTH = 100;
@@ -16,8 +15,7 @@ const MAX_SEARCH_LENGTH = 100;
 export function Input({ hasError, className = '', ...props }: TextInputProps & { hasError?: boolean }) {
   return (
     <TextInput
-      placeholderTextColor={useThemeColors().muted}
-      className={`min-h-11 min-w-0 rounded-lg border bg-background px-3 py-2 font-regular text-[16px] text-strong ${hasError ? 'border-danger' : 'border-outline'} ${className}`}
+      className={`min-h-11 min-w-0 rounded-lg border bg-background px-3 py-2 font-regular text-[16px] text-strong placeholder:text-muted ${hasError ? 'border-danger' : 'border-outline'} ${className}`}
       {...props}
     />
   );

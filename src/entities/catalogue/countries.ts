@@ -1,5 +1,5 @@
-import { normalizeText } from '../common/text';
 import countryNames from './country-names.json';
+import { normalizeText } from '../common/text';
 
 export interface Country {
   /** ISO 3166-1 alpha-2 code. */

@@ -1,6 +1,6 @@
+import type { CatalogueManifest } from './catalogue';
 import { getMonth, type LocalDate } from '../common/time';
 import type { Game, GameStatus, ProviderGame } from '../game/game';
-import type { CatalogueManifest } from './catalogue';
 
 /** `month` is in `YYYY-MM` format. */
 export function getLeagueScheduleId(leagueId: string, month: string): string {

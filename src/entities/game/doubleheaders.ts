@@ -1,5 +1,5 @@
-import { groupBy } from '../common/collections';
 import { compareGames, type Game } from './game';
+import { groupBy } from '../common/collections';
 
 /** Maps a game id to its 1-based position, for games that share their date and both teams with another. */
 export function numberDoubleheaders(games: readonly Game[]): Map<string, number> {

@@ -1,6 +1,6 @@
+import type { Game } from './game';
 import { SPORT_NAMES, type League, type ReferenceIndex, type Team, type Venue } from '../catalogue/catalogue';
 import { toLocalDateTime, type LocalDate } from '../common/time';
-import type { Game } from './game';
 
 export type TeamSummary = Pick<Team, 'id' | 'name' | 'abbreviation'>;
 export type VenueSummary = Omit<Venue, 'lat' | 'lng'>;

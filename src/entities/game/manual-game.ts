@@ -1,12 +1,13 @@
 import * as z from 'zod';
 
+import { PRE_GAME_WINDOW_MS, type ManualGame } from './game';
+import { getStartTime, resolveGame } from './game-details';
 import { SPORTS, type ReferenceIndex, type Sport, type Team, type Venue } from '../catalogue/catalogue';
 import { findCountry, getCountryName } from '../catalogue/countries';
+import { limitLength } from '../common/length-limit';
 import { createRandomId } from '../common/random-id';
 import { collapseWhitespace, normalizeText } from '../common/text';
 import { parseTimeOfDay, toTimestamp } from '../common/time';
-import { PRE_GAME_WINDOW_MS, type ManualGame } from './game';
-import { getStartTime, resolveGame } from './game-details';
 
 export const MAX_MANUAL_NAME_LENGTH = 80;
 export const MIN_GAME_YEAR = 1930;
@@ -16,7 +17,7 @@ function createNameSchema(requiredMessage: string) {
   return z
     .string()
     .overwrite(collapseWhitespace)
-    .max(MAX_MANUAL_NAME_LENGTH, `Use at most ${MAX_MANUAL_NAME_LENGTH} characters`)
+    .check(limitLength(MAX_MANUAL_NAME_LENGTH))
     .refine((name) => normalizeText(name) !== '', requiredMessage);
 }
 
@@ -30,10 +31,7 @@ const formSchema = z.object({
   homeTeam: createNameSchema('Enter the home team'),
   awayTeam: createNameSchema('Enter the away team'),
   venue: createNameSchema('Enter the venue'),
-  city: z
-    .string()
-    .overwrite(collapseWhitespace)
-    .max(MAX_MANUAL_NAME_LENGTH, `Use at most ${MAX_MANUAL_NAME_LENGTH} characters`),
+  city: z.string().overwrite(collapseWhitespace).check(limitLength(MAX_MANUAL_NAME_LENGTH)),
   country: z.string(),
   date: z.iso.date('Pick a date'),
   time: z

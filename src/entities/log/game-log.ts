@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { removeDuplicates } from '../common/collections';
+import { limitLength } from '../common/length-limit';
 import { collapseWhitespace } from '../common/text';
 import { PRE_GAME_WINDOW_MS, type Game, type GameSource } from '../game/game';
 
@@ -15,14 +16,14 @@ const logContentSchema = z.object({
   seat: z
     .string()
     .overwrite(collapseWhitespace)
-    .max(MAX_SEAT_LENGTH, `Keep the seat to ${MAX_SEAT_LENGTH} characters`)
+    .check(limitLength(MAX_SEAT_LENGTH))
     .transform((seat) => seat || undefined)
     .optional(),
   rating: z.int().min(1).max(MAX_RATING).optional(),
   note: z
     .string()
     .trim()
-    .max(MAX_NOTE_LENGTH, 'Keep the note to 1,000 characters')
+    .check(limitLength(MAX_NOTE_LENGTH))
     .transform((note) => note || undefined)
     .optional(),
   isSpecial: z.boolean(),

@@ -1,7 +1,7 @@
-import { findMaximum } from '../common/collections';
-import type { GameSource } from '../game/game';
 import type { AttendedGame, VisitedVenue } from './attendance';
 import { countUnvisitedVenues, type StampBook, type StampPage } from './stamp-book';
+import { findMaximum } from '../common/collections';
+import type { GameSource } from '../game/game';
 
 export const MILESTONES = [1, 10, 25, 50, 100];
 

@@ -1,11 +1,11 @@
+import type { AttendedGame } from './attendance';
+import type { SeenPlayer } from './players';
 import type { Sport } from '../catalogue/catalogue';
 import { findMaximum, groupBy } from '../common/collections';
 import { compareStrings } from '../common/text';
 import { getYear } from '../common/time';
 import { getFinalScore, type Score } from '../game/game';
 import { STAT_COLUMNS, type StatColumn } from '../game/player-line';
-import type { AttendedGame } from './attendance';
-import type { SeenPlayer } from './players';
 
 export interface StatLeader {
   sport: Sport;

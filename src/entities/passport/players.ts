@@ -1,8 +1,8 @@
+import type { AttendedGame } from './attendance';
 import type { League } from '../catalogue/catalogue';
 import { groupBy } from '../common/collections';
 import type { TeamSummary } from '../game/game-details';
 import { compareStats, STAT_COLUMNS, type PlayerLine, type Stats } from '../game/player-line';
-import type { AttendedGame } from './attendance';
 
 export interface SeenPlayer {
   playerId: string;

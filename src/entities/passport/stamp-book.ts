@@ -1,8 +1,8 @@
+import type { AttendedGame, VisitedVenue } from './attendance';
 import type { League, ReferenceIndex } from '../catalogue/catalogue';
 import { isDefined, removeDuplicates } from '../common/collections';
 import { compareStrings } from '../common/text';
 import type { VenueSummary } from '../game/game-details';
-import type { AttendedGame, VisitedVenue } from './attendance';
 
 export interface Stamp {
   venue: VenueSummary;

@@ -1,7 +1,3 @@
-import { indexReferenceData, type ReferenceData, type ReferenceIndex } from '../catalogue/catalogue';
-import { getYear } from '../common/time';
-import type { Game } from '../game/game';
-import type { PlayerLine } from '../game/player-line';
 import { listAccolades, type Accolade } from './accolades';
 import {
   listAttendedGames,
@@ -16,6 +12,10 @@ import {
 } from './attendance';
 import { listSeenPlayers, type SeenPlayer } from './players';
 import { buildStampBook, type StampBook } from './stamp-book';
+import { indexReferenceData, type ReferenceData, type ReferenceIndex } from '../catalogue/catalogue';
+import { getYear } from '../common/time';
+import type { Game } from '../game/game';
+import type { PlayerLine } from '../game/player-line';
 
 export const COUNT_KEYS = ['games', 'venues', 'cities', 'teams', 'players'] as const;
 export type CountKey = (typeof COUNT_KEYS)[number];

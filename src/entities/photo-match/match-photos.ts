@@ -1,6 +1,6 @@
+import { createVenueLocator, hasCoordinates, type Coordinates, type VenueLocation } from './geo';
 import { getOrInsert, groupBy } from '../common/collections';
 import { POST_START_WINDOW_MS, PRE_GAME_WINDOW_MS, type Game } from '../game/game';
-import { createVenueLocator, hasCoordinates, type Coordinates, type VenueLocation } from './geo';
 
 export interface PhotoMetadata extends Partial<Coordinates> {
   id: string;

@@ -1,6 +1,6 @@
+import type { GameMatch } from './match-photos';
 import { HOUR_MS, MINUTE_MS } from '../common/time';
 import { compareGames, POST_START_WINDOW_MS, PRE_GAME_WINDOW_MS } from '../game/game';
-import type { GameMatch } from './match-photos';
 
 /** Covers the largest stadiums and their concourses, plus typical GPS error. */
 const AT_VENUE_RADIUS_METERS = 400;

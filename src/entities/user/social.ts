@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import type { Privacy } from './user';
+import { limitLength } from '../common/length-limit';
 
 export const MAX_COMMENT_LENGTH = 500;
 
@@ -34,7 +35,7 @@ export const commentBodySchema = z
   .string()
   .trim()
   .min(1, 'Write a comment first')
-  .max(MAX_COMMENT_LENGTH, `Keep the comment to ${MAX_COMMENT_LENGTH} characters`);
+  .check(limitLength(MAX_COMMENT_LENGTH));
 
 export interface Notification {
   id: string;

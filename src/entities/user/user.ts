@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { removeDuplicates } from '../common/collections';
+import { limitLength } from '../common/length-limit';
 import { collapseWhitespace, normalizeText } from '../common/text';
 
 export const MAX_DISPLAY_NAME_LENGTH = 50;
@@ -25,7 +26,7 @@ export const profileSchema = z.object({
     .string()
     .overwrite(collapseWhitespace)
     .min(1, 'Enter your name')
-    .max(MAX_DISPLAY_NAME_LENGTH, `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters`),
+    .check(limitLength(MAX_DISPLAY_NAME_LENGTH)),
   favoriteTeamIds: z
     .array(z.string())
     .max(MAX_FAVORITE_TEAM_COUNT, `Pick up to ${MAX_FAVORITE_TEAM_COUNT} teams`),

@@ -10,8 +10,8 @@ import { MINUTE_MS } from '@/entities';
 import { getOptionalErrorMessage } from '@/lib/error-messages';
 import { useNow } from '@/lib/hooks/use-now';
 
-import { useAccountDeletion } from '../hooks/use-account';
 import { IdentityCheck } from './identity-check';
+import { useAccountDeletion } from '../hooks/use-account';
 
 /** Below Firebase's five minutes, so that photos are not removed ahead of a deletion that it would refuse. */
 const CONFIRMATION_TTL_MS = 3 * MINUTE_MS;

@@ -1,8 +1,8 @@
 import { AsyncContent } from '@/components/commons/states';
 import { Section } from '@/components/ui/section';
 
-import { useAccountEmail } from '../hooks/use-account';
 import { CredentialsForm } from './credentials-form';
+import { useAccountEmail } from '../hooks/use-account';
 
 /** Firebase requires a recent sign-in before a password change or an account deletion. */
 export function IdentityCheck({ onConfirmed }: { onConfirmed(): void }) {

@@ -7,8 +7,8 @@ import { TextField } from '@/components/ui/text-field';
 import { useFeedback } from '@/context/feedback-context';
 import { getOptionalErrorMessage } from '@/lib/error-messages';
 
-import { usePasswordForm } from '../hooks/use-account';
 import { IdentityCheck } from './identity-check';
+import { usePasswordForm } from '../hooks/use-account';
 
 export function PasswordForm({ onSaved }: { onSaved(): void }) {
   const { showToast } = useFeedback();

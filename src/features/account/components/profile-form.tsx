@@ -9,8 +9,8 @@ import { TextField } from '@/components/ui/text-field';
 import { MAX_DISPLAY_NAME_LENGTH, type Privacy } from '@/entities';
 import { getOptionalErrorMessage } from '@/lib/error-messages';
 
-import type { ProfileFormState } from '../hooks/use-profile-form';
 import { FavoriteTeamsField } from './favorite-teams-field';
+import type { ProfileFormState } from '../hooks/use-profile-form';
 
 const PRIVACY_OPTIONS: { privacy: Privacy; title: string; subtitle: string }[] = [
   { privacy: 'followers', title: 'Followers only', subtitle: 'You approve who sees your logs and passport.' },

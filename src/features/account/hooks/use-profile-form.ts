@@ -2,9 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/context/services-context';
 import { useSession } from '@/context/session-context';
-import { getUserQueryOptions } from '@/context/user-queries';
 import { profileSchema, type ProfileValues } from '@/entities';
 import { useForm } from '@/lib/hooks/use-form';
+import { getUserQueryOptions } from '@/lib/shared-queries';
 
 import { OWN_PROFILE_KEY } from './use-own-profile';
 

@@ -24,7 +24,12 @@ export function CommentBox({ draft, onPosted }: { draft: CommentDraft; onPosted(
           onChangeText={onChangeText}
           className={`flex-1 ${value === '' ? 'h-11' : 'max-h-28'}`}
         />
-        <Button label="Post" isLoading={draft.isSubmitting} onPress={() => draft.postComment(onPosted)} />
+        <Button
+          label="Post"
+          isDisabled={value.trim() === ''}
+          isLoading={draft.isSubmitting}
+          onPress={() => draft.postComment(onPosted)}
+        />
       </View>
     </Footer>
   );

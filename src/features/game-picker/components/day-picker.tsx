@@ -25,8 +25,8 @@ import {
 } from '@/entities';
 import { useNow } from '@/lib/hooks/use-now';
 
-import { useCurrentGames, useGamesOnDate, useLeagueSchedule } from '../hooks/use-schedules';
 import { DayGames, EmptyDay } from './day-games';
+import { useCurrentGames, useGamesOnDate, useLeagueSchedule } from '../hooks/use-schedules';
 
 export interface ManualEntryDefaults {
   sport?: Sport;

@@ -12,10 +12,10 @@ import { TextField } from '@/components/ui/text-field';
 import { MAX_NOTE_LENGTH, MAX_SEAT_LENGTH, type LogStatus } from '@/entities';
 import { getOptionalErrorMessage } from '@/lib/error-messages';
 
-import type { LogEditorState } from '../hooks/use-log-editor';
 import { ManualGameFields } from './manual-game-fields';
 import { PhotosField } from './photos-field';
 import { StarRatingField } from './star-rating-field';
+import type { LogEditorState } from '../hooks/use-log-editor';
 
 const STATUS_OPTIONS: ChipOption<LogStatus>[] = [
   { value: 'attended', label: 'Attended' },

@@ -18,8 +18,8 @@ import {
 } from '@/entities';
 import type { Form } from '@/lib/hooks/use-form';
 
-import { useManualGameOptions } from '../hooks/use-manual-game-options';
 import { AutocompleteField } from './autocomplete-field';
+import { useManualGameOptions } from '../hooks/use-manual-game-options';
 
 const COUNTRY_OPTIONS = COUNTRIES.map(({ code, name, aliases }) => ({
   id: code,

@@ -4,8 +4,8 @@ import { Pressable, View } from 'react-native';
 import { Thumbnail } from '@/components/commons/thumbnail';
 import type { OwnLog } from '@/lib/logs/log-store';
 
-import { usePhotoUrl } from '../hooks/use-photos';
 import { PhotoViewer } from './photo-viewer';
+import { usePhotoUrl } from '../hooks/use-photos';
 
 export const THUMBNAIL_SIZE = 82;
 

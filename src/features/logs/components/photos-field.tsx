@@ -12,9 +12,9 @@ import { useSession } from '@/context/session-context';
 import { MAX_PHOTO_COUNT, removeDuplicates, toggleItem } from '@/entities';
 import type { Form } from '@/lib/hooks/use-form';
 
+import { StoredThumbnail, THUMBNAIL_SIZE } from './photo-gallery';
 import type { LogFormValues } from '../hooks/use-log-editor';
 import { usePhotoPicker } from '../hooks/use-photos';
-import { StoredThumbnail, THUMBNAIL_SIZE } from './photo-gallery';
 
 function RemovablePhoto({
   index,

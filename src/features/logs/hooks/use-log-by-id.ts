@@ -3,10 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import type { AsyncResult } from '@/components/commons/states';
 import { useServices } from '@/context/services-context';
 import { useOwnLogs, useSession } from '@/context/session-context';
-import { findCachedFeedItem, FOLLOW_DEPENDENT_KEY } from '@/context/user-queries';
 import { parseLogId, type LoggedGame } from '@/entities';
 import { useStore } from '@/lib/hooks/use-store';
 import type { OwnLog } from '@/lib/logs/log-store';
+import { findCachedFeedItem, FOLLOW_DEPENDENT_KEY } from '@/lib/shared-queries';
 
 /** Reads the user's own log from the device, and any other from the server. `data` is null if it is gone or private. */
 export function useLogById(logId: string): AsyncResult<OwnLog | null> {

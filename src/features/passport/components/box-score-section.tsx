@@ -14,8 +14,8 @@ import {
 } from '@/entities';
 import { joinWithDots, listGameSides } from '@/lib/format';
 
-import { useBoxScore } from '../hooks/use-box-score';
 import { formatStats, StatCell } from './stat-cells';
+import { useBoxScore } from '../hooks/use-box-score';
 
 const PREVIEW_LINE_COUNT = 4;
 

@@ -6,7 +6,6 @@ import type { AsyncResult } from '@/components/commons/states';
 import { useCatalogue } from '@/context/catalogue-context';
 import { useServices } from '@/context/services-context';
 import { useOwnLogs, useSession } from '@/context/session-context';
-import { FOLLOW_DEPENDENT_KEY } from '@/context/user-queries';
 import {
   filterPassport,
   MINUTE_MS,
@@ -24,6 +23,7 @@ import { joinWithDots } from '@/lib/format';
 import { useStore } from '@/lib/hooks/use-store';
 import type { OwnLog } from '@/lib/logs/log-store';
 import { memoizeLastCall } from '@/lib/memoize';
+import { FOLLOW_DEPENDENT_KEY } from '@/lib/shared-queries';
 
 const SHARED_LOG_PAGE_SIZE = 300;
 const SHARED_PASSPORT_STALE_TIME_MS = 5 * MINUTE_MS;

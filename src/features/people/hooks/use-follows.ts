@@ -3,8 +3,8 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '@/context/feedback-context';
 import { useServices } from '@/context/services-context';
 import { useSession } from '@/context/session-context';
-import { FOLLOW_DEPENDENT_KEY } from '@/context/user-queries';
 import { getInitialFollowStatus, type Follow, type FollowStatus, type User } from '@/entities';
+import { FOLLOW_DEPENDENT_KEY } from '@/lib/shared-queries';
 
 const FOLLOWERS_KEY = [FOLLOW_DEPENDENT_KEY, 'followers'];
 

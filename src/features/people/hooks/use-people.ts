@@ -6,13 +6,9 @@ import type { AsyncResult } from '@/components/commons/states';
 import { useFeedback } from '@/context/feedback-context';
 import { useServices } from '@/context/services-context';
 import { useSession } from '@/context/session-context';
-import {
-  FOLLOW_DEPENDENT_KEY,
-  useFolloweeIds,
-  useHiddenTagLogIds,
-  useUsersByIds,
-} from '@/context/user-queries';
+import { useFolloweeIds, useHiddenTagLogIds, useUsersByIds } from '@/context/user-queries';
 import { removeDuplicates, type GameLog, type User } from '@/entities';
+import { FOLLOW_DEPENDENT_KEY } from '@/lib/shared-queries';
 
 import { useFollowerIds } from './use-follows';
 

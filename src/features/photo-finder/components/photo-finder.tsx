@@ -11,12 +11,12 @@ import { useCatalogue } from '@/context/catalogue-context';
 import { toDeviceDate } from '@/entities';
 import { useNow } from '@/lib/hooks/use-now';
 
-import { usePhotoAccess } from '../hooks/use-photo-access';
-import { useScanTrigger } from '../hooks/use-scan-trigger';
 import { AccessExplanation } from './access-explanation';
 import { MissingGamesPanel } from './missing-games-panel';
 import { createRangeSelection, RangePicker, toTimeRange } from './range-picker';
 import { ScanResults } from './scan-results';
+import { usePhotoAccess } from '../hooks/use-photo-access';
+import { useScanTrigger } from '../hooks/use-scan-trigger';
 
 interface PhotoFinderProps {
   onOpenLog(logId: string): void;

@@ -12,8 +12,8 @@ import { useCatalogue } from '@/context/catalogue-context';
 import { groupBy, numberDoubleheaders, toggleItem, type SuggestionGroup } from '@/entities';
 import { formatCount, formatMeters, joinWithDots } from '@/lib/format';
 
-import type { Suggestions } from '../hooks/use-suggestions';
 import { SuggestionCard } from './suggestion-card';
+import type { Suggestions } from '../hooks/use-suggestions';
 
 const DISMISSED_SECTION_ID = ':dismissed';
 

@@ -9,11 +9,11 @@ import { Text } from '@/components/ui/text';
 import type { TimeRange } from '@/entities';
 import { formatCount } from '@/lib/format';
 
-import { useScan } from '../hooks/use-scan';
-import { useSuggestions } from '../hooks/use-suggestions';
 import { AccessExplanation } from './access-explanation';
 import { useResultRows } from './result-rows';
 import { ScanStatus } from './scan-status';
+import { useScan } from '../hooks/use-scan';
+import { useSuggestions } from '../hooks/use-suggestions';
 
 interface ScanResultsProps {
   range: TimeRange;

@@ -11,8 +11,8 @@ import { useOwnLogs } from '@/context/session-context';
 import type { Game, MatchedPhoto } from '@/entities';
 import { formatCount, formatMeters, joinWithDots } from '@/lib/format';
 
-import type { Suggestions } from '../hooks/use-suggestions';
 import { PhotoSelectionSheet } from './photo-selection-sheet';
+import type { Suggestions } from '../hooks/use-suggestions';
 
 const THUMBNAIL_COUNT = 4;
 const THUMBNAIL_SIZE = 54;

@@ -6,9 +6,9 @@ import { useServices } from '@/context/services-context';
 import { useOwnLogs, useSession } from '@/context/session-context';
 import { buildSuggestionGroups, type Game, type MatchedPhoto } from '@/entities';
 
-import { applyLayout, extendLayout, type GroupLayout } from '../scan/stable-layout';
 import { useDismissals } from './use-dismissals';
 import type { ScanState } from './use-scan';
+import { applyLayout, extendLayout, type GroupLayout } from '../scan/stable-layout';
 
 export interface AcceptedSuggestion {
   game: Game;

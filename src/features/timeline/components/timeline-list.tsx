@@ -24,8 +24,8 @@ interface TimelineListProps extends TimelineLinks {
 
 export function TimelineList({ timeline, header, emptyState, onOpenLog, onOpenUser }: TimelineListProps) {
   const [isRefreshing, startRefresh] = useTransition();
-  const canLoadMore = useIsOnline() && !timeline.isFetchNextPageError;
-  const nextPageStatus = canLoadMore ? (
+  const canLoadMore = useIsOnline() && !timeline.error;
+  const nextPageStatus = timeline.isFetching ? (
     <LoadingState />
   ) : (
     <Button variant="link" label="Load more" onPress={timeline.loadMore} />

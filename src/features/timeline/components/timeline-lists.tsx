@@ -10,8 +10,8 @@ import { LinkRow } from '@/components/ui/rows';
 import { RowSection } from '@/components/ui/section';
 import { useFolloweeIds } from '@/context/user-queries';
 
-import { useFeed, useFolloweeLogsOfGame, useTaggedLogs, useUserLogs } from '../hooks/use-timelines';
 import { TimelineList, type TimelineLinks } from './timeline-list';
+import { useFeed, useFolloweeLogsOfGame, useTaggedLogs, useUserLogs } from '../hooks/use-timelines';
 
 const PREVIEW_FRIEND_COUNT = 3;
 

@@ -11,10 +11,11 @@ type MediaLibrary = typeof import('expo-media-library');
 const MEDIA_LOCATION_API_LEVEL = 29;
 
 /** Importing the package throws without its native module, and Metro reports that as a fatal error. */
-async function loadMediaLibrary(): Promise<MediaLibrary> {
+function loadMediaLibrary(): MediaLibrary {
   if (!requireOptionalNativeModule('ExpoMediaLibraryNext'))
     throw new Error('expo-media-library is not in this build');
-  return import('expo-media-library');
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- a static import would run before the check
+  return require('expo-media-library') as MediaLibrary;
 }
 
 /** Without this permission, Android redacts GPS tags and every photo appears to have no location. */
@@ -28,7 +29,7 @@ async function resolveAccess(
 ): Promise<PhotoAccess> {
   let response: PermissionResponse;
   try {
-    response = await getResponse(await loadMediaLibrary());
+    response = await getResponse(loadMediaLibrary());
   } catch {
     // Expo Go on Android includes the module but throws on its permission calls.
     return 'unavailable';
@@ -42,14 +43,14 @@ export function createDeviceCameraRoll(): CameraRoll {
   return {
     getAccess: () => resolveAccess((library) => library.getPermissionsAsync(false, ['photo'])),
     requestAccess: () => resolveAccess((library) => library.requestPermissionsAsync(false, ['photo'])),
-    selectMorePhotos: async () => (await loadMediaLibrary()).presentPermissionsPicker(['photo']),
+    selectMorePhotos: async () => loadMediaLibrary().presentPermissionsPicker(['photo']),
     openSettings,
     observeChanges(listener) {
-      const subscription = loadMediaLibrary().then((library) => library.addListener(listener));
-      return () => void subscription.then((active) => active.remove());
+      const subscription = loadMediaLibrary().addListener(listener);
+      return () => subscription.remove();
     },
     async listPhotos({ from, to }) {
-      const { Query, AssetField, MediaType } = await loadMediaLibrary();
+      const { Query, AssetField, MediaType } = loadMediaLibrary();
       const assets = await new Query()
         .eq(AssetField.MEDIA_TYPE, MediaType.IMAGE)
         .gte(AssetField.CREATION_TIME, from)
@@ -60,7 +61,7 @@ export function createDeviceCameraRoll(): CameraRoll {
       );
     },
     async readLocation(photoId) {
-      const { Asset } = await loadMediaLibrary();
+      const { Asset } = loadMediaLibrary();
       // `getInfo`, `getUri` and `getExif` download iCloud originals. `getLocation` does not.
       const location = await new Asset(photoId).getLocation();
       if (location) return { lat: location.latitude, lng: location.longitude };

@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, Paths } from 'expo-file-system';
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 
-import type { DeviceServices } from '../../interfaces';
 import { createDeviceCameraRoll } from './camera-roll';
 import { createDeviceFileStore } from './file-store';
 import { imageTools } from './image-tools';
+import type { DeviceServices } from '../../interfaces';
 
 export function createAuthPersistence(): Persistence {
   return getReactNativePersistence(AsyncStorage);

@@ -8,8 +8,8 @@ import {
   type User as AuthUser,
 } from 'firebase/auth';
 
-import { ServiceError, type AccountRepository } from '../../interfaces';
 import { CALLABLE_TIMEOUT_MS, type FirebaseClient } from './firebase-client';
+import { ServiceError, type AccountRepository } from '../../interfaces';
 
 export function createAccountRepository({
   auth,

@@ -9,9 +9,9 @@ import {
   type ReferenceData,
 } from '@/entities';
 
+import type { FirebaseClient } from './firebase-client';
 import type { CatalogueRepository } from '../../interfaces';
 import { toEntity, toPlayerLines } from '../../mappers/documents';
-import type { FirebaseClient } from './firebase-client';
 
 export function createCatalogueRepository({
   readDocument,

@@ -1,8 +1,8 @@
 import { doc, serverTimestamp } from 'firebase/firestore';
 
-import type { CommentRepository } from '../../interfaces';
 import type { FirebaseClient } from './firebase-client';
 import { buildCommentsQuery } from './queries';
+import type { CommentRepository } from '../../interfaces';
 
 export function createCommentRepository({
   db,

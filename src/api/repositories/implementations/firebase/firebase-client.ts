@@ -15,10 +15,10 @@ import { httpsCallable, type Functions } from 'firebase/functions';
 
 import { splitIntoChunks } from '@/entities';
 
+import { createConnectivityMonitor } from './connectivity-monitor';
 import { ServiceError } from '../../interfaces';
 import { toEntity } from '../../mappers/documents';
 import { toServiceError, type ErrorCodeMap } from '../../mappers/errors';
-import { createConnectivityMonitor } from './connectivity-monitor';
 
 /** The SDK never detects a stalled connection, so a request that exceeds its timeout counts as offline. */
 const REQUEST_TIMEOUT_MS = 4500;

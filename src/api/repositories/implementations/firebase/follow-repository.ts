@@ -2,9 +2,9 @@ import { arrayRemove, arrayUnion, doc, serverTimestamp } from 'firebase/firestor
 
 import { getFollowId, getInitialFollowStatus, type FollowStatus, type Privacy } from '@/entities';
 
-import type { FollowRepository } from '../../interfaces';
 import type { FirebaseClient } from './firebase-client';
 import { buildFollowersQuery } from './queries';
+import type { FollowRepository } from '../../interfaces';
 
 export function createFollowRepository({
   db,

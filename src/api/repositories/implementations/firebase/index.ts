@@ -3,7 +3,6 @@ import { initializeAuth, type Persistence } from 'firebase/auth';
 import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
-import type { BackendServices } from '../../interfaces';
 import { createAccountRepository } from './account-repository';
 import { createCatalogueRepository } from './catalogue-repository';
 import { createCommentRepository } from './comment-repository';
@@ -13,6 +12,7 @@ import { createNotificationRepository } from './notification-repository';
 import { createOwnLogRepository } from './own-log-repository';
 import { createProfileRepository } from './profile-repository';
 import { createSharedLogRepository } from './shared-log-repository';
+import type { BackendServices } from '../../interfaces';
 
 export function initializeFirebase(
   options: FirebaseOptions,

@@ -2,11 +2,11 @@ import { doc, onSnapshot } from 'firebase/firestore';
 
 import type { Notification } from '@/entities';
 
+import type { FirebaseClient } from './firebase-client';
+import { buildNotificationsQuery, buildUnreadNotificationsQuery } from './queries';
 import type { NotificationRepository } from '../../interfaces';
 import { toEntity } from '../../mappers/documents';
 import { toServiceError } from '../../mappers/errors';
-import type { FirebaseClient } from './firebase-client';
-import { buildNotificationsQuery, buildUnreadNotificationsQuery } from './queries';
 
 /** Each write costs one rule look-up, and a transaction may use 20. */
 const UPDATE_BATCH_SIZE = 15;

@@ -8,11 +8,11 @@ import {
 
 import { getLogId, getStatusError, mergeLogContent, toLogContent, type Game } from '@/entities';
 
-import { getErrorCode, ServiceError, type LogWrite, type OwnLogRepository } from '../../interfaces';
-import { toEntity } from '../../mappers/documents';
 import type { FirebaseClient } from './firebase-client';
 import { buildChangedLogsQuery, buildOwnLogsQuery } from './queries';
 import { retryOnConflict } from './retry-on-conflict';
+import { getErrorCode, ServiceError, type LogWrite, type OwnLogRepository } from '../../interfaces';
+import { toEntity } from '../../mappers/documents';
 
 /** The rules can verify this many new tags in one write. */
 const MAX_NEW_TAGS_PER_WRITE = 5;

@@ -10,11 +10,11 @@ import {
   type User,
 } from '@/entities';
 
-import { ServiceError, type ProfileRepository } from '../../interfaces';
-import { toUser } from '../../mappers/documents';
 import type { FirebaseClient } from './firebase-client';
 import { buildUserSearchQuery } from './queries';
 import { retryOnConflict } from './retry-on-conflict';
+import { ServiceError, type ProfileRepository } from '../../interfaces';
+import { toUser } from '../../mappers/documents';
 
 /** The prefix avoids Firestore's reserved `__name__` id pattern, which is a valid handle. */
 function getHandleId(handle: string): string {

@@ -2,10 +2,10 @@ import { arrayUnion, doc } from 'firebase/firestore';
 
 import { parseLogId, splitIntoChunks, type GameLog } from '@/entities';
 
-import { getErrorCode, MAX_AUTHORS_PER_QUERY, type SharedLogRepository } from '../../interfaces';
-import { toEntity } from '../../mappers/documents';
 import type { FirebaseClient } from './firebase-client';
 import { buildAccoladesQuery, buildGameLogsQuery, buildTaggedLogsQuery, buildTimelineQuery } from './queries';
+import { getErrorCode, MAX_AUTHORS_PER_QUERY, type SharedLogRepository } from '../../interfaces';
+import { toEntity } from '../../mappers/documents';
 
 export function createSharedLogRepository({
   db,

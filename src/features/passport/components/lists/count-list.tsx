@@ -6,9 +6,9 @@ import { ListBody } from '@/components/ui/scrolling';
 import { SectionHeading } from '@/components/ui/section';
 import { getCountryName, groupBy, type CountKey, type Passport } from '@/entities';
 
-import type { PassportLinks } from '../../links';
 import { PlayersTable } from './players-table';
 import { CityRow, GameRow, sortByGameCount, TeamRow, VenueRow } from './rows';
+import type { PassportLinks } from '../../links';
 
 function CityList({ passport, links }: { passport: Passport; links: PassportLinks }) {
   const cities = [...groupBy(sortByGameCount(passport.cities), (city) => city.country).values()].flat();

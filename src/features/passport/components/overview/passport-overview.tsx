@@ -11,13 +11,13 @@ import { useCatalogue } from '@/context/catalogue-context';
 import type { PassportFilter, User } from '@/entities';
 import { formatCount } from '@/lib/format';
 
-import type { PassportData } from '../../hooks/use-passport';
-import type { PassportLinks } from '../../links';
 import { AccoladeShelf } from './accolade-shelf';
 import { HighlightSections } from './highlight-sections';
 import { PassportCover } from './passport-cover';
 import { PassportFilters } from './passport-filters';
 import { StampBookSection } from './stamp-book-section';
+import type { PassportData } from '../../hooks/use-passport';
+import type { PassportLinks } from '../../links';
 
 interface FirstGameActions {
   onLogGame(): void;

@@ -15,10 +15,10 @@ import {
 } from '@/entities';
 import { formatCount, formatVenueSubtitle, joinWithDots } from '@/lib/format';
 
-import type { PassportLinks, SubjectKind } from '../../links';
-import { VenueStamp } from '../artwork/venue-stamp';
 import { DateRangeFacts, FactRow, PageLayout, SubjectCard, TeamsSection, VenuesSection } from './page-layout';
 import { PlayerPage } from './player-page';
+import type { PassportLinks, SubjectKind } from '../../links';
+import { VenueStamp } from '../artwork/venue-stamp';
 
 function VenuePage({ visited, links }: { visited: VisitedVenue; links: PassportLinks }) {
   const { reference } = useCatalogue();
