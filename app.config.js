@@ -1,7 +1,7 @@
 const path = require('node:path');
 
-const { version } = require('./src/lib/version.json');
 const palette = require('./src/components/ui/palette.json');
+const { version } = require('./src/lib/version.json');
 
 const APPLICATION_ID = 'app.grandstamp';
 const BRAND_COLOR = palette.light['cover-start'];

@@ -11,8 +11,8 @@ import {
   type CatalogueManifest,
 } from '@/entities';
 
-import type { Catalogue } from '../read/read-catalogue';
 import { computeChecksum, mergeCatalogue, type CatalogueState } from './catalogue-state';
+import type { Catalogue } from '../read/read-catalogue';
 
 const GAME_IDS_PER_CHANGE = 300;
 

@@ -2,9 +2,9 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { splitIntoChunks } from '@/entities';
 
-import type { Catalogue } from '../read/read-catalogue';
 import { readStoredState } from './catalogue-state';
 import { planWrites, type DocumentWrite } from './plan-writes';
+import type { Catalogue } from '../read/read-catalogue';
 
 /** Keeps a batch of the largest documents, monthly schedules, under the 10 MiB request limit. */
 const BATCH_SIZE = 100;

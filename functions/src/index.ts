@@ -1,3 +1,4 @@
+import { emailSchema, parseLogId, signInCodeSchema } from '@/entities';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, type DocumentSnapshot } from 'firebase-admin/firestore';
@@ -5,8 +6,6 @@ import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firesto
 import { onCall } from 'firebase-functions/https';
 import { runWith } from 'firebase-functions/v1';
 import * as z from 'zod';
-
-import { emailSchema, parseLogId, signInCodeSchema } from '@/entities';
 
 import { deleteAccountData } from './account/delete-account-data';
 import { getCallerAddress, parseRequestData, requireActiveUser } from './callable-request';

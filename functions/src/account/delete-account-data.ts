@@ -1,10 +1,9 @@
+import { parseLogId } from '@/entities';
 import { FieldValue, type Firestore, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { parseLogId } from '@/entities';
-
-import { deletePassportData } from '../passport/refresh-passport';
 import { deleteQueryResults, drainQuery } from '../drain-query';
 import { getTombstoneRef } from './tombstone';
+import { deletePassportData } from '../passport/refresh-passport';
 
 /** Documents to delete, as [collection, field that holds the user id]. Logs precede their dependents. */
 const OWNED_DOCUMENT_FIELDS = [

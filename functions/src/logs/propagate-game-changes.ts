@@ -1,6 +1,5 @@
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
-
 import { groupBy, splitIntoChunks } from '@/entities';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import { tryConditionalWrite } from '../write-conflict';
 

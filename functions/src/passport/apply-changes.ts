@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
 
-import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
-
 import {
   EMPTY_REFERENCE_DATA,
   getAccoladeKey,
@@ -14,6 +12,7 @@ import {
   type PlayerLine,
   type ReferenceData,
 } from '@/entities';
+import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 
 import { tryConditionalWrite } from '../write-conflict';
 import { addTallyWrites, getTallyRef, readTally, type TallyEntry, type TallyState } from './tally-state';

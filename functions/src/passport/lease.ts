@@ -1,6 +1,5 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
-
 import { SECOND_MS } from '@/entities';
+import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { tryConditionalWrite } from '../write-conflict';
 

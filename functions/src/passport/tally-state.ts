@@ -1,8 +1,7 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-import type { Firestore, QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
-
 import type { Game, PassportLog } from '@/entities';
+import type { Firestore, QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 
 /** Below Firestore's 1 MiB document limit. */
 const PART_SIZE_BYTES = 900_000;

@@ -1,13 +1,12 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 
+import { DAY_MS, HOUR_MS, MINUTE_MS, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_TTL_MINUTES } from '@/entities';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_TTL_MINUTES } from '@/entities';
-
-import type { Mailer, MailMessage } from '../mail/mailer';
 import { consumeQuota, refundQuota, type RateLimit } from './rate-limit';
+import type { Mailer, MailMessage } from '../mail/mailer';
 
 const MAX_ATTEMPT_COUNT = 5;
 

@@ -1,6 +1,5 @@
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
-
 import { getFollowId } from '@/entities';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import { getNotificationRef } from './notifications';
 

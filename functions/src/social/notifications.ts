@@ -1,6 +1,5 @@
-import { FieldValue, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
-
 import type { Comment, Follow, GameLog, Notification } from '@/entities';
+import { FieldValue, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 
 import { getTombstoneRef } from '../account/tombstone';
 

@@ -1,0 +1,168 @@
+import { expect } from '@playwright/test';
+
+import { HOUR_MS } from '@/entities';
+
+import { createFollow } from '../../dev/tools/admin';
+import { createJpegFile } from '../support/jpeg';
+import { admin, createTestUser } from '../support/users';
+import { AWAY_GAME, FUTURE_GAME, HOME_GAME } from './support/catalogue';
+import { createUserWithLogs, listUserDocuments, test } from './support/fixtures';
+import { deleteOpenLog, fillManualGame, openHomeGameDay, saveLog, signOut } from './support/flows';
+
+function readDeviceStorage(app) {
+  return app.page.evaluate(() => JSON.stringify(localStorage));
+}
+
+async function waitForCache(app, ...expectedTexts) {
+  for (const text of ['current-games', 'isComplete', ...expectedTexts])
+    await expect.poll(() => readDeviceStorage(app)).toContain(text);
+}
+
+async function openFormThenDisconnect(openApp, { mode = 'offline', gameId = 'home' } = {}) {
+  const user = await createTestUser();
+  const app = await openApp(user, { path: `/games/${gameId}/log` });
+  await app.expectButtons('Save');
+  await waitForCache(app);
+  app.setNetwork(mode);
+  return { app, user };
+}
+
+for (const mode of ['offline', 'stalled']) {
+  test(`a log saved while ${mode} is pending, then syncs`, async ({ openApp }) => {
+    const { app, user } = await openFormThenDisconnect(openApp, { mode });
+    await saveLog(app);
+    await app.expectText(/^No connection/);
+    await app.expectText('Pending');
+
+    app.setNetwork('online');
+    await app.expectNoText('Pending');
+    expect(await listUserDocuments('gameLogs', user.id)).toHaveLength(1);
+  });
+
+  test(`a cold start while ${mode} shows the feed, the passport, own logs and today's games`, async ({
+    openApp,
+  }) => {
+    const [user, friend] = [await createUserWithLogs([HOME_GAME]), await createUserWithLogs([AWAY_GAME])];
+    await createFollow(admin.db, user.id, friend.id);
+    const app = await openApp(user);
+    await waitForCache(app, friend.displayName, 'Otis Quill');
+    app.setNetwork(mode);
+    await app.page.reload();
+
+    await app.expectText(friend.displayName);
+    await app.openTab('Passport');
+    await app.expectButtons('1 game', '2 players');
+    await app.openTab('Log');
+    await app.expectButtons(/Miami Heat New York Knicks/, /17 Jun 2024/);
+  });
+}
+
+test('a pending log and its photo survive a reload', async ({ openApp }) => {
+  const { app, user } = await openFormThenDisconnect(openApp);
+  await app.attachPhotos([await createJpegFile('photo.jpg')]);
+  await app.expectButtons('Remove photo 1');
+  await saveLog(app);
+  await app.page.reload();
+  await app.expectText('Pending');
+  await expect(app.getByRole('img', 'Photo')).toBeVisible();
+
+  app.setNetwork('online');
+  await expect.poll(() => listUserDocuments('photos', user.id)).toMatchObject([{ width: 640, height: 480 }]);
+});
+
+test('an offline deletion shows as waiting, then syncs', async ({ openApp }) => {
+  const user = await createUserWithLogs([HOME_GAME]);
+  const app = await openApp(user, { path: `/logs/${user.id}_home` });
+  await waitForCache(app);
+  app.setNetwork('offline');
+  await deleteOpenLog(app);
+  await app.expectText('No connection. 1 change pending.');
+
+  app.setNetwork('online');
+  await expect.poll(() => listUserDocuments('gameLogs', user.id)).toEqual([]);
+});
+
+test('a Going log that syncs after the start becomes "Did you go?"', async ({ openApp }) => {
+  const { app } = await openFormThenDisconnect(openApp, { gameId: FUTURE_GAME.id });
+  await saveLog(app);
+  await app.pressButton('Back');
+  await app.openTab('Log');
+  await app.page.clock.setSystemTime(FUTURE_GAME.startAt + HOUR_MS);
+  app.setNetwork('online');
+  await app.expectButtons('I was there', "I didn't go");
+});
+
+test('a catalogue outage offers manual entry', async ({ openApp }) => {
+  const app = await openApp(await createTestUser());
+  await waitForCache(app);
+  app.setNetwork('offline');
+  await openHomeGameDay(app);
+  await app.expectText("We can't reach the game catalogue");
+  await app.pressButton('Enter a game manually');
+  await fillManualGame(app);
+  await saveLog(app);
+  await app.expectText('Pending');
+});
+
+test("a second account on the device neither sees nor sends the first one's pending log", async ({
+  openApp,
+}) => {
+  const { app, user } = await openFormThenDisconnect(openApp);
+  await saveLog(app);
+  await app.pressButton('Back');
+  await signOut(app);
+  await app.pressButton('Sign out anyway');
+  await app.expectText('Sign in or join');
+  expect(await readDeviceStorage(app)).not.toContain(':cache:');
+
+  app.setNetwork('online');
+  await app.submitPassword((await createTestUser()).email);
+  await app.openTab('Passport');
+  await app.expectButtons('0 games');
+  await signOut(app);
+  await app.submitPassword(user.email);
+  await expect.poll(() => listUserDocuments('gameLogs', user.id)).toHaveLength(1);
+});
+
+test('a refused log keeps its note and can be fixed', async ({ openApp }) => {
+  const [user, friend] = [await createTestUser(), await createTestUser()];
+  await createFollow(admin.db, friend.id, user.id);
+  const app = await openApp(user, { path: '/games/home/log' });
+  await app.fillField('Note', 'Do not lose this');
+  await app.pressButton('Tag people');
+  await app.toggleCheckbox(new RegExp(friend.displayName));
+  await app.pressButton(/^Done/);
+  await admin.db.doc(`follows/${friend.id}_${user.id}`).delete();
+  await saveLog(app);
+
+  await app.expectText('You can only tag people you follow or who follow you.');
+  await app.pressButton('Fix');
+  await app.toggleCheckbox(friend.displayName);
+  await saveLog(app);
+  await expect
+    .poll(() => listUserDocuments('gameLogs', user.id))
+    .toMatchObject([{ note: 'Do not lose this' }]);
+});
+
+test('a comment that timed out keeps its text and is not sent later', async ({ openApp }) => {
+  const user = await createUserWithLogs([HOME_GAME]);
+  const app = await openApp(user, { path: `/logs/${user.id}_home` });
+  await app.fillField('Add a comment', 'What a night');
+  app.setNetwork('stalled');
+  await app.pressButton('Post');
+  await app.expectText("You're offline");
+
+  app.setNetwork('online');
+  await app.expectNoText(/^No connection/);
+  await expect(app.getByRole('textbox', 'Add a comment')).toHaveValue('What a night');
+  expect(await listUserDocuments('comments', user.id)).toEqual([]);
+});
+
+test('an offline follow is rolled back with a message', async ({ openApp }) => {
+  const app = await openApp(await createTestUser(), { path: `/fans/${(await createTestUser()).id}` });
+  await expect(app.getByRole('button', 'Follow')).toBeEnabled();
+  app.setNetwork('offline');
+  await app.pressButton('Follow');
+  await expect(app.page.getByRole('alert')).toContainText("You're offline");
+  await app.expectButtons('Follow');
+});
