@@ -17,6 +17,8 @@ export interface InputError {
 export interface TableFormat<Row> {
   requiredColumns: readonly string[];
   optionalColumns: readonly string[];
+  /** By default, columns that are not declared are ignored. */
+  rejectsUnknownColumns?: boolean;
   /** Receives every declared column as a string; an absent optional column is ''. */
   schema: z.ZodType<Row>;
 }
@@ -50,7 +52,8 @@ export function readCsvTable<Row>(
       (column) => keys.indexOf(toColumnKey(column)) !== keys.lastIndexOf(toColumnKey(column)),
     );
     const unknownColumns = cells.filter(
-      (cell) => cell !== '' && !columns.map(toColumnKey).includes(toColumnKey(cell)),
+      (cell) =>
+        format.rejectsUnknownColumns && cell !== '' && !columns.map(toColumnKey).includes(toColumnKey(cell)),
     );
     const messages = [
       ...missingColumns.map((column) => `column "${column}" is missing`),
@@ -74,8 +77,9 @@ export function readCsvTable<Row>(
 
     const { columnIndexes, cellCount } = header;
     const extraCell = cells.slice(cellCount).find(Boolean);
-    if (extraCell)
+    if (extraCell) {
       return reportError(`value "${extraCell}" has no column; quote values that contain the separator`);
+    }
 
     const values = Object.fromEntries(
       columns.map((column, index) => [column, cells[columnIndexes[index] ?? -1] ?? '']),
@@ -104,12 +108,13 @@ export function readCsvTable<Row>(
         return null;
       },
     });
-    if (!header)
+    if (!header) {
       errors.push({
         file,
         line: 1,
         message: `no UTF-8 header row with columns ${format.requiredColumns.join(', ')}`,
       });
+    }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     errors.push({ file, line: Number(error.lines), message: error.message });

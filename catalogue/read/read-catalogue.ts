@@ -107,8 +107,9 @@ function readGames(
       const league = resolveId(leagues, 'leagueId', row.leagueId, reportError);
       for (const column of ['homeTeamId', 'awayTeamId'] as const) {
         const team = resolveId(teams, column, row[column], reportError);
-        if (league && team && team.leagueId !== league.id)
+        if (league && team && team.leagueId !== league.id) {
           reportError(`${column} "${team.id}" is not in league "${league.id}"`);
+        }
       }
       const venue = resolveId(venues, 'venueId', row.venueId, reportError);
       if (!venue) return;
@@ -173,8 +174,9 @@ export function readCatalogue(directory: string): Catalogue {
   const hasCatalogueFiles = ['games', 'leagues.csv', 'teams.csv', 'venues.csv'].some((name) =>
     existsSync(path.join(directory, name)),
   );
-  if (!hasCatalogueFiles)
+  if (!hasCatalogueFiles) {
     throw new CatalogueError(`${directory} has no games directory, leagues.csv, teams.csv or venues.csv.`);
+  }
 
   const tables = readReferenceTables(directory);
   const games = readGames(directory, tables);

@@ -21,10 +21,11 @@ function filterGames(
     .filter(Boolean);
   const availableValues = removeDuplicates(games.map(getValue)).sort();
   const unknownValue = selectedValues.find((value) => !availableValues.includes(value));
-  if (unknownValue)
+  if (unknownValue) {
     throw new CatalogueError(
       `No games for ${label} "${unknownValue}". Available: ${availableValues.join(', ')}.`,
     );
+  }
   return games.filter((game) => selectedValues.includes(getValue(game)));
 }
 

@@ -50,7 +50,7 @@ function createCoordinate(limit: number) {
   return z
     .string()
     .overwrite((value) => value.replace('\u2212', '-').replace(',', '.'))
-    .regex(/^[+-]?\d+(\.\d+)?$/, message)
+    .regex(/^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i, message)
     .transform(Number)
     .refine((degrees) => Math.abs(degrees) <= limit, message);
 }
@@ -58,8 +58,9 @@ function createCoordinate(limit: number) {
 /** Spreadsheets and data frames export whole numbers as "3.0". "3.000" is ambiguous and is rejected. */
 const integer = z
   .string()
-  .regex(/^[+-]?\d{1,4}([.,]00?)?$/, 'must be a whole number')
-  .transform((value) => parseInt(value, 10));
+  .regex(/^[+-]?\d{1,4}([.,]00?|(\.\d+)?e\+?0?[0-3])?$/i, 'must be a whole number')
+  .transform((value) => Number(value.replace(',', '.')))
+  .refine(Number.isInteger, 'must be a whole number');
 
 const score = allowBlank(integer.refine((value) => value >= 0, 'must not be negative'));
 
@@ -165,7 +166,7 @@ export const GAME_FORMAT = defineFormat(
 );
 
 const playerLineColumns = { gameId: id, playerId: text.toLowerCase(), playerName: text, teamId: id };
-export const PLAYER_LINE_FORMAT = defineFormat(
+const playerLineFormat = defineFormat(
   playerLineColumns,
   STAT_KEYS,
   z
@@ -186,3 +187,6 @@ export const PLAYER_LINE_FORMAT = defineFormat(
       };
     }),
 );
+
+/** An unknown column is probably a misspelt statistic, which must not be dropped silently. */
+export const PLAYER_LINE_FORMAT = { ...playerLineFormat, rejectsUnknownColumns: true };
