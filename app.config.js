@@ -26,6 +26,8 @@ module.exports = ({ projectRoot }) => {
     ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
     android: {
       package: APPLICATION_ID,
+      // A restored backup would contain a sign-in token and replay an outdated outbox.
+      allowBackup: false,
       adaptiveIcon: { foregroundImage: getAssetPath('mark.png'), backgroundColor: BRAND_COLOR },
       blockedPermissions: [
         'android.permission.WRITE_EXTERNAL_STORAGE',

@@ -54,6 +54,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': ['error', IMPORT_ORDER],
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
     },

@@ -250,6 +250,7 @@ service cloud.firestore {
           && logId == log.userId + '_' + log.gameId
           && log.startAt == game.startAt
           && log.source == game.source
+          && (game.source == 'provider' || game.ownerId == log.userId)
           && log.isSpecial is bool
           && isText(log.get('seat', ''), 0, 60)
           && isText(log.get('note', ''), 0, 1000)

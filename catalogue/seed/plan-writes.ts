@@ -115,10 +115,15 @@ export function planWrites(
 ): DocumentWrite[][] {
   const merged = mergeCatalogue(stored, catalogue);
   const { writes: gameWrites, modifiedGameIds } = planGameWrites(catalogue, stored, merged);
-  const changeWrites = splitIntoChunks(modifiedGameIds, GAME_IDS_PER_CHANGE).map((gameIds) => ({
-    path: `catalogueChanges/${createRandomId()}`,
-    data: { gameIds },
-  }));
+  const changeWrites: DocumentWrite[] = splitIntoChunks(modifiedGameIds, GAME_IDS_PER_CHANGE).map(
+    (gameIds) => ({
+      path: `catalogueChanges/${createRandomId()}`,
+      data: { gameIds },
+    }),
+  );
+  if (stored.games.length > 0 && computeChecksum(stored.reference) !== computeChecksum(merged.reference)) {
+    changeWrites.push({ path: `catalogueChanges/${createRandomId()}`, data: { refreshAfterUserId: '' } });
+  }
   const aggregateWrites = planAggregateWrites(merged, storedJsonByPath);
   const holdsChecksums = ({ path }: DocumentWrite) =>
     path.startsWith('seedChecksums/') || path === 'catalogue/manifest';

@@ -64,8 +64,9 @@ export function createBrowserCameraRoll(catalogue: CatalogueRepository) {
   async function getAccessiblePhotos(): Promise<Map<string, SamplePhoto>> {
     const current = state.getState();
     if (accessible?.state === current) return accessible.photosById;
-    if (current.access !== 'granted' && current.access !== 'limited')
+    if (current.access !== 'granted' && current.access !== 'limited') {
       throw new ServiceError('denied', `Photo access is ${current.access}`);
+    }
 
     const samples =
       samplesByCount.get(current.sampleCount) ?? (await loadSamplePhotos(catalogue, current.sampleCount));

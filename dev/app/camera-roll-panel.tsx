@@ -63,6 +63,14 @@ function Select<Value extends string | number>(props: {
   );
 }
 
+/** react-native-web derives `AppState` from the page's visibility. */
+function simulateReturnFromBackground(): void {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+  Reflect.deleteProperty(document, 'visibilityState');
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 /** Stands in for the phone's photo library and its permission settings. */
 export function CameraRollPanel({ roll }: { roll: BrowserCameraRoll }) {
   const isOpen = useStore(roll.isPanelOpen);
@@ -71,8 +79,7 @@ export function CameraRollPanel({ roll }: { roll: BrowserCameraRoll }) {
 
   function closePanel(): void {
     roll.isPanelOpen.setState(false);
-    // Closing the panel corresponds to returning from the system settings.
-    document.dispatchEvent(new Event('visibilitychange'));
+    simulateReturnFromBackground();
   }
 
   function addFiles(files: FileList | null): void {

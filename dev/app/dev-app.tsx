@@ -1,6 +1,6 @@
 import { createAuthPersistence, createDeviceServices } from '@/api/repositories/implementations/device';
 import { createDeviceFileStore } from '@/api/repositories/implementations/device/file-store';
-import { imageTools } from '@/api/repositories/implementations/device/image-tools';
+import { createImageTools } from '@/api/repositories/implementations/device/image-tools';
 import { createBackendServices, initializeFirebase } from '@/api/repositories/implementations/firebase';
 import type { CameraRoll, DeviceServices } from '@/api/repositories/interfaces';
 import { createApp } from '@/app/create-app';
@@ -23,7 +23,10 @@ function createBrowserServices(cameraRoll: CameraRoll): DeviceServices {
     stagedPhotos: createBrowserFileStore('staged-photos'),
     scanCache: createBrowserFileStore('scan-cache'),
     cameraRoll,
-    images: imageTools,
+    images: createImageTools({
+      readFile: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+      removeFile: () => {},
+    }),
   };
 }
 

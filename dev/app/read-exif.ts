@@ -29,8 +29,9 @@ export async function readExif(
   if (!exifDate || !time) return { location };
 
   const date = exifDate.replaceAll(':', '-');
-  if (tags.OffsetTimeOriginal)
+  if (tags.OffsetTimeOriginal) {
     return { location, takenAt: Date.parse(`${date}T${time}:${seconds}${tags.OffsetTimeOriginal}`) };
+  }
   const nearbyVenueId = location && createVenueLocator(venues)(location)[0]?.venueId;
   const timeZone = venues.find((venue) => venue.id === nearbyVenueId)?.timeZone ?? getDeviceTimeZone();
   return { location, takenAt: toTimestamp(date, time, timeZone) + Number(seconds) * SECOND_MS };

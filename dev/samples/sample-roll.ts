@@ -74,7 +74,7 @@ export function generateRoll({
   }
 
   const attendedGames = random.sampleItems(games, 6 + Math.round(photoCount / 200));
-  for (const game of attendedGames)
+  for (const game of attendedGames) {
     addBurst(
       random.nextInteger(1, 20),
       game.startAt - HOUR_MS / 2,
@@ -82,6 +82,7 @@ export function generateRoll({
       venuesById.get(game.venueId),
       90,
     );
+  }
 
   const localVenue = livesNearVenue ? venuesById.get(attendedGames[0]?.venueId ?? '') : undefined;
   const home = localVenue ? offsetPosition(localVenue, HOME_DISTANCE_METERS) : REMOTE_POSITION;

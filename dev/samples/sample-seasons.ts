@@ -78,8 +78,12 @@ function generateDay(
 ): CatalogueGame[] {
   const calendar = CALENDARS[league.id];
   const month = Number(date.slice(5, 7));
-  if (!calendar?.months.includes(month) || calendar.weekdayIndexes?.includes(getWeekdayIndex(date)) === false)
+  if (
+    !calendar?.months.includes(month) ||
+    calendar.weekdayIndexes?.includes(getWeekdayIndex(date)) === false
+  ) {
     return [];
+  }
 
   const seasonName = `sample-${getYear(date) - (month < (calendar.months[0] ?? 1) ? 1 : 0)}`;
   const random = createRandom(`${league.id} ${date}`);

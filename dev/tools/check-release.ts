@@ -23,8 +23,9 @@ function checkBundle(platform: string): void {
       .map((name) => readFileSync(path.join(directory, name), 'utf8'));
   const code = readFiles('.js').join('\n');
   const sources = readFiles('.map').flatMap((json) => (JSON.parse(json) as { sources: string[] }).sources);
-  if (!sources.some((source) => /^\/?src\/app\//.test(source)))
+  if (!sources.some((source) => /^\/?src\/app\//.test(source))) {
     throw new ToolError(`The ${platform} source map lists no file under src/app.`);
+  }
 
   const violations = [
     ...sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source)),

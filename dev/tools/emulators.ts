@@ -38,10 +38,12 @@ function prepareProjectDirectory(directory: string, ports: Ports): void {
   };
   rmSync(directory, { recursive: true, force: true });
   mkdirSync(path.join(directory, 'config/configstore'), { recursive: true });
-  for (const name of COPIED_PATHS)
+  for (const name of COPIED_PATHS) {
     cpSync(path.join(ROOT_DIRECTORY, name), path.join(directory, name), { recursive: true });
-  for (const [name, content] of Object.entries(contentsByPath))
+  }
+  for (const [name, content] of Object.entries(contentsByPath)) {
     writeFileSync(path.join(directory, name), content);
+  }
 }
 
 /** Starts the Auth, Firestore and Functions emulators. With `dataDirectory`, their data survives a restart. */

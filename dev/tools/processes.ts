@@ -69,8 +69,9 @@ export function runTool(main: () => Promise<unknown>): void {
   main().then(
     () => stopAndExit(0),
     (error: unknown) => {
-      if (!isStopping)
+      if (!isStopping) {
         console.error(error instanceof ToolError || error instanceof CatalogueError ? error.message : error);
+      }
       return stopAndExit(1);
     },
   );

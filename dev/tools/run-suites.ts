@@ -50,8 +50,9 @@ async function serveWebApp(): Promise<void> {
 runTool(async () => {
   const [suiteNames = '', ...runnerArgs] = process.argv.slice(2);
   const suites = suiteNames.split(',').map((name) => {
-    if (!SUITES[name])
+    if (!SUITES[name]) {
       throw new ToolError(`Unknown suite "${name}". Expected one of ${Object.keys(SUITES).join(', ')}.`);
+    }
     return SUITES[name];
   });
   const chromiumPath = suites.some(({ needs }) => needs === 'browser') ? requireChromium() : '';

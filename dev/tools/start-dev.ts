@@ -18,13 +18,14 @@ import { seedSampleUsers, TEST_LOGINS, TEST_PASSWORD } from '../samples/sample-u
 const { CATALOGUE_DIR, CATALOGUE_LEAGUES, CATALOGUE_SEASONS } = process.env;
 
 function loadCatalogue(): Catalogue {
-  if (!CATALOGUE_DIR)
+  if (!CATALOGUE_DIR) {
     return generateSampleCatalogue({
       now: Date.now(),
       pastDayCount: 400,
       futureDayCount: 45,
       playersPerTeam: 9,
     });
+  }
   return selectGames(readCatalogue(CATALOGUE_DIR), {
     leagues: CATALOGUE_LEAGUES,
     seasons: CATALOGUE_SEASONS,

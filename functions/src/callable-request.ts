@@ -1,8 +1,23 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { HttpsError, type CallableRequest } from 'firebase-functions/https';
+import { HttpsError, onCall, type CallableOptions, type CallableRequest } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 import * as z from 'zod';
 
 import { isAccountDeleted } from './account/tombstone';
+
+/** Reports an unexpected error as `unknown`, because the client SDK uses `internal` for network failures too. */
+export function defineCallable(
+  options: CallableOptions,
+  handleRequest: (request: CallableRequest<unknown>) => Promise<unknown>,
+) {
+  return onCall(options, (request) =>
+    handleRequest(request).catch((error: unknown) => {
+      if (error instanceof HttpsError) throw error;
+      logger.error('Unhandled error in callable', error);
+      throw new HttpsError('unknown', 'Unhandled server error');
+    }),
+  );
+}
 
 export function parseRequestData<Data>(request: CallableRequest<unknown>, schema: z.ZodType<Data>): Data {
   const result = schema.safeParse(request.data);

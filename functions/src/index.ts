@@ -3,16 +3,16 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
-import { onCall } from 'firebase-functions/https';
 import { runWith } from 'firebase-functions/v1';
 import * as z from 'zod';
 
 import { deleteAccountData } from './account/delete-account-data';
-import { getCallerAddress, parseRequestData, requireActiveUser } from './callable-request';
+import { defineCallable, getCallerAddress, parseRequestData, requireActiveUser } from './callable-request';
 import { deleteOrphanedComments } from './logs/delete-orphaned-comments';
 import { propagateGameChanges } from './logs/propagate-game-changes';
 import { createSmtpMailer } from './mail/smtp-mailer';
 import { LEASE_DURATION_SECONDS } from './passport/lease';
+import { refreshAllPassports } from './passport/refresh-all-passports';
 import { refreshPassport } from './passport/refresh-passport';
 import { readServerSettings, SIGN_IN_SECRETS } from './settings';
 import { consumeEmailCode, sendEmailCode, type EmailCodeContext } from './sign-in/email-codes';
@@ -36,24 +36,24 @@ function getTaggedUserIds(log: DocumentSnapshot | undefined): string[] {
   return (log?.data()?.taggedUserIds ?? []) as string[];
 }
 
-export const sendSignInCode = onCall({ secrets: SIGN_IN_SECRETS }, async (request) => {
+export const sendSignInCode = defineCallable({ secrets: SIGN_IN_SECRETS }, async (request) => {
   const { email } = parseRequestData(request, z.object({ email: emailSchema }));
   await sendEmailCode(createEmailCodeContext(), email, getCallerAddress(request));
 });
 
-export const verifySignInCode = onCall({ secrets: SIGN_IN_SECRETS }, async (request) => {
+export const verifySignInCode = defineCallable({ secrets: SIGN_IN_SECRETS }, async (request) => {
   const { email, code } = parseRequestData(request, z.object({ email: emailSchema, code: signInCodeSchema }));
   await consumeEmailCode(createEmailCodeContext(), email, code);
   return { token: await createSignInToken(getAuth(), db, email) };
 });
 
-export const updateFollower = onCall(async (request) => {
+export const updateFollower = defineCallable({}, async (request) => {
   const followeeId = await requireActiveUser(db, request);
   const schema = z.object({ followerId: documentIdSchema, action: z.enum(['approve', 'remove']) });
   await applyFollowerDecision(db, { ...parseRequestData(request, schema), followeeId });
 });
 
-export const deleteLogComment = onCall(async (request) => {
+export const deleteLogComment = defineCallable({}, async (request) => {
   const callerId = await requireActiveUser(db, request);
   const { commentId } = parseRequestData(request, z.object({ commentId: documentIdSchema }));
   await deleteCommentAsLogOwner(db, callerId, commentId);
@@ -82,9 +82,14 @@ export const handleCommentCreate = onDocumentCreated(
 
 export const handleCatalogueChange = onDocumentCreated(
   { document: 'catalogueChanges/{changeId}', retry: true, timeoutSeconds: MAX_TRIGGER_TIMEOUT_SECONDS },
-  async ({ data: change }) => {
+  async ({ id: eventId, data: change }) => {
     if (!change) return;
-    await propagateGameChanges(db, change.get('gameIds') as string[]);
+    const { gameIds = [], refreshAfterUserId } = change.data() as {
+      gameIds?: string[];
+      refreshAfterUserId?: string;
+    };
+    await propagateGameChanges(db, gameIds);
+    if (refreshAfterUserId !== undefined) await refreshAllPassports(db, refreshAfterUserId, eventId);
     await change.ref.delete();
   },
 );

@@ -19,8 +19,9 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
   render() {
     const { error } = this.state;
     if (!error) return this.props.children;
-    if (error instanceof SettingsError)
+    if (error instanceof SettingsError) {
       return <EmptyState icon={CircleAlert} title="This build has a settings problem" hint={error.message} />;
+    }
     return (
       <EmptyState icon={CircleAlert} title="Something went wrong" hint="Your saved games are safe.">
         <Button label="Try again" onPress={() => this.setState({ error: undefined })} />

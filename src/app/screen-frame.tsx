@@ -42,13 +42,11 @@ export function ScreenFrame({
   onBack,
 }: FrameProps & { isTab?: boolean; onBack?(): void }) {
   const insets = useSafeAreaInsets();
+  const bottomInset = isTab ? 0 : insets.bottom;
   const isOnline = useIsOnline();
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1">
-      <View
-        className="flex-1 bg-background"
-        style={{ paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }}
-      >
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} className="flex-1">
+      <View className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingBottom: bottomInset }}>
         <View
           className={`min-h-14 flex-row items-center border-b border-line pr-2 ${onBack ? 'py-1' : 'py-2 pl-4'}`}
         >

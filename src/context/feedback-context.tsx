@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConfirmDialog, type ConfirmOptions } from '@/components/ui/confirm-dialog';
@@ -48,6 +48,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
   const feedback = useMemo<Feedback>(() => {
     function showToast(options: ToastOptions): void {
       AccessibilityInfo.announceForAccessibility(options.message);
+      Keyboard.dismiss();
       setToast(options);
     }
     return {

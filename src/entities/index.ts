@@ -11,6 +11,7 @@ export * from './game/game-details';
 export * from './game/manual-game';
 export * from './game/player-line';
 export * from './log/game-log';
+export * from './log/log-edit';
 export * from './log/photo';
 export * from './passport/accolades';
 export * from './passport/attendance';

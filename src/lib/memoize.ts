@@ -4,8 +4,9 @@ export function memoizeLastCall<Args extends unknown[], Result>(
 ): (...args: Args) => Result {
   let lastCall: { args: Args; result: Result } | undefined;
   return (...args) => {
-    if (!lastCall?.args.every((argument, index) => argument === args[index]))
+    if (!lastCall?.args.every((argument, index) => argument === args[index])) {
       lastCall = { args, result: compute(...args) };
+    }
     return lastCall.result;
   };
 }

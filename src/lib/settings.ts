@@ -23,10 +23,11 @@ export class SettingsError extends Error {}
 /** Validates `environment` and selects one of `mediaStores` by name. Throws `SettingsError`. */
 export function parseSettings(environment: Environment, mediaStores: Record<string, MediaStore>): Settings {
   const { data, error } = environmentSchema.safeParse(environment);
-  if (error)
+  if (error) {
     throw new SettingsError(
       error.issues.map(({ path, message }) => `${path.join('.')} ${message}`).join('\n'),
     );
+  }
 
   const storeName = data.EXPO_PUBLIC_MEDIA_STORE;
   const storeNames = Object.keys(mediaStores);

@@ -40,8 +40,9 @@ beforeEach(resetMediaLibrary);
 afterEach(() => jest.restoreAllMocks());
 
 test.each([
-  [{ status: 'undetermined', granted: false }, 'undetermined'],
-  [{ status: 'denied', granted: false }, 'denied'],
+  [{ status: 'undetermined', granted: false, canAskAgain: true }, 'undetermined'],
+  [{ status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
+  [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
   [{ status: 'granted', granted: true, accessPrivileges: 'limited' }, 'limited'],
   [{ status: 'granted', granted: true, accessPrivileges: 'all' }, 'granted'],
 ])('the permission %j is %s', async (permission, expected) => {

@@ -7,6 +7,7 @@ import { SettingsError } from '@/lib/settings';
 
 // These packages ship only ES modules for React Native, which Jest does not transform.
 jest.mock('lucide-react-native/icons/circle-alert', () => 'Icon');
+jest.mock('lucide-react-native/icons/wifi-off', () => 'Icon');
 jest.mock('@/components/ui/button', () => ({ Button: 'Button' }));
 
 function Child({ getError }) {

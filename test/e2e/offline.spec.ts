@@ -14,8 +14,9 @@ function readDeviceStorage(app) {
 }
 
 async function waitForCache(app, ...expectedTexts) {
-  for (const text of ['current-games', 'isComplete', ...expectedTexts])
+  for (const text of ['current-games', 'isComplete', ...expectedTexts]) {
     await expect.poll(() => readDeviceStorage(app)).toContain(text);
+  }
 }
 
 async function openFormThenDisconnect(openApp, { mode = 'offline', gameId = 'home' } = {}) {

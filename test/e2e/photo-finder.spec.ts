@@ -75,8 +75,9 @@ test('a scan and an Add send nothing from any photo', async ({ openApp }) => {
   await expect.poll(() => listUserDocuments('gameLogs', user.id)).toMatchObject([{ photoIds: [] }]);
   const latitude = String(offsetPosition(getVenue(), 300).lat).slice(0, 7);
   const takenAtSeconds = String(Date.parse('2024-06-18T01:30:07Z') / 1000);
-  for (const text of [latitude, takenAtSeconds, '2024-06-18T01:30', 'private-name', 'added-', '/9j/'])
+  for (const text of [latitude, takenAtSeconds, '2024-06-18T01:30', 'private-name', 'added-', '/9j/']) {
     expect(requests.join()).not.toContain(text);
+  }
   expect([await app.readStoredFiles('media'), await app.readStoredFiles('staged-photos')]).toEqual([[], []]);
 });
 

@@ -1,16 +1,18 @@
 import { expect, test } from '@jest/globals';
 
-import { createManualGameSchema, toManualGameValues } from '@/entities';
+import { createManualGameSchema, getStatusError, toManualGameValues } from '@/entities';
 
 import { MANUAL_GAME_VALUES, REFERENCE } from '../support/builders';
 
-const schema = createManualGameSchema({
+const CONTEXT = {
   gameId: 'manual_ann_1',
   ownerId: 'ann',
   reference: REFERENCE,
   defaultTimeZone: 'Europe/London',
   now: Date.UTC(2025, 0),
-});
+};
+
+const schema = createManualGameSchema(CONTEXT);
 
 function parseValues(values) {
   return schema.safeParse({ ...MANUAL_GAME_VALUES, ...values });
@@ -73,4 +75,15 @@ test.each([
 test('editing without changes produces the same game', () => {
   const game = parseValues({ time: '3pm', homeScore: '2', awayScore: '1' }).data;
   expect(schema.parse(toManualGameValues(game, REFERENCE))).toEqual(game);
+});
+
+test.each([
+  ['attended', '08:00'],
+  ['going', '18:00'],
+])("today's game without a time can be saved as %s at %s", (status, time) => {
+  const now = Date.parse(`${MANUAL_GAME_VALUES.date}T${time}Z`);
+  const game = createManualGameSchema({ ...CONTEXT, now, isUpcoming: status === 'going' }).parse(
+    MANUAL_GAME_VALUES,
+  );
+  expect(getStatusError(status, game, now)).toBeUndefined();
 });

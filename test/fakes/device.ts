@@ -9,8 +9,9 @@ export function createMemoryStorage(capacity = Infinity) {
     multiGet: async (keys) => keys.map((key) => [key, rows.get(key) ?? null]),
     async multiSet(entries) {
       for (const [key, value] of entries) {
-        if (capacity < Infinity && getSize() + key.length + value.length > capacity)
+        if (capacity < Infinity && getSize() + key.length + value.length > capacity) {
           throw new Error('Quota exceeded');
+        }
         rows.set(key, value);
       }
     },
@@ -35,8 +36,9 @@ export function createMemoryMediaStore(maxFileCount = Infinity) {
   return {
     files,
     async put(key, bytes) {
-      if (!files.has(key) && files.size >= maxFileCount)
+      if (!files.has(key) && files.size >= maxFileCount) {
         throw new ServiceError('storage-full', `Limit of ${maxFileCount} files`);
+      }
       await writeFile(key, bytes);
     },
     getUrl: getFileUri,

@@ -56,8 +56,12 @@ beforeEach(async () => {
   await db.doc('games/game').set(game);
   await db.doc('games/manual_leaver_1').set({ ownerId: USER_ID });
   await db.doc('photos/photo').set({ userId: USER_ID, logId: 'leaver_game' });
-  await db.doc('comments/written').set({ userId: USER_ID, logId: 'friend_game', logOwnerId: 'friend' });
-  await db.doc('comments/received').set({ userId: 'friend', logId: 'leaver_game', logOwnerId: USER_ID });
+  await db
+    .doc('comments/written')
+    .set({ userId: USER_ID, logId: 'friend_game', createdAt: new Date(), logOwnerId: 'friend' });
+  await db
+    .doc('comments/received')
+    .set({ userId: 'friend', logId: 'leaver_game', createdAt: new Date(), logOwnerId: USER_ID });
   await deliverEvents();
 });
 

@@ -100,6 +100,7 @@ test('a caller gets 60 codes per hour', async () => {
 
 test('an SMTP outage is reported and uses no quota', async () => {
   await stopSmtpServer();
-  for (let count = 0; count < 6; count++)
+  for (let count = 0; count < 6; count++) {
     await expect(requestCode()).rejects.toMatchObject({ code: 'unavailable' });
+  }
 });

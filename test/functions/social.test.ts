@@ -15,7 +15,7 @@ let db;
 requireIndexes();
 beforeEach(async () => {
   ({ db } = createIsolatedProject());
-  await db.doc('follows/bob_ann').set({ followerId: 'bob', followeeId: 'ann', status: 'pending' });
+  await createFollowRequest();
   await db.doc('following/bob').set({ ids: [] });
 });
 
@@ -24,6 +24,15 @@ async function listDocuments(collection) {
     id: document.id,
     ...document.data(),
   }));
+}
+
+function createFollowRequest() {
+  return db.doc('follows/bob_ann').set({
+    followerId: 'bob',
+    followeeId: 'ann',
+    status: 'pending',
+    createdAt: FieldValue.serverTimestamp(),
+  });
 }
 
 function createComment(id, userId = 'bob') {
@@ -40,6 +49,14 @@ describe('notifications', () => {
     expect(await listDocuments('notifications')).toMatchObject([
       { userId: 'ann', actorId: 'bob', read: true },
     ]);
+  });
+
+  test('a renewed request notifies again', async () => {
+    await notifyFollowee(db, 'bob_ann');
+    await db.doc('notifications/followRequest_bob_ann').update({ read: true });
+    await createFollowRequest();
+    await notifyFollowee(db, 'bob_ann');
+    expect(await listDocuments('notifications')).toMatchObject([{ read: false }]);
   });
 
   test("an owner's own comment notifies nobody", async () => {

@@ -105,11 +105,28 @@ test.each([
   await saveAndSync(content);
   expect(store.state.getState().rejectedByGameId.get(game.id)).toMatchObject({
     rejection,
-    content: { note: 'Kept' },
+    edit: { content: { note: 'Kept' } },
   });
 });
 
+test('adding a game whose Going log was refused keeps its note', async () => {
+  const { store, saveAndSync } = await openDevice();
+  await saveAndSync({ status: 'going', note: 'Kept' });
+  await store.addGames([{ game }]);
+  await store.syncLogs();
+  expect(await readStoredLog()).toMatchObject({ status: 'attended', note: 'Kept' });
+});
+
 describe('photos', () => {
+  test('a failing file removal does not keep a deletion pending', async () => {
+    const { store, saveAndSync, mediaStore } = await openDevice();
+    await saveAndSync({}, ['first']);
+    jest.spyOn(mediaStore, 'remove').mockRejectedValue(new Error('Unavailable'));
+    await store.deleteLog(game);
+    await store.syncLogs();
+    expect([await readStoredLog(), store.state.getState().unsyncedCount]).toEqual([undefined, 0]);
+  });
+
   test('ten photos are saved with one log', async () => {
     await (await openDevice()).saveAndSync({}, [...'0123456789']);
     expect((await readStoredLog()).photoIds).toHaveLength(10);

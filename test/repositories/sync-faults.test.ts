@@ -61,6 +61,7 @@ async function startApp(client, device) {
     createAccountStorage(injectFaults(device.storage, false), client.userId),
     {
       images: stubImageTools,
+      connectivity: client.connectivity,
       stagedPhotos: injectFaults(device.stagedPhotos, false),
       mediaStore: injectFaults(device.mediaStore, true),
       ownLogs: injectFaults(client.ownLogs, true),
@@ -95,7 +96,12 @@ async function applyRandomOperation(random, store, expected, note) {
   const photoSources = random.nextBoolean(0.4) ? [{ uri: note }] : [];
   expected[game.id] = { note, photoCount: photoIds.length + photoSources.length };
   return store.saveLogs([
-    { game, content: { ...createEmptyLogContent('attended'), note, photoIds }, photoSources },
+    {
+      game,
+      baseContent: existing,
+      content: { ...createEmptyLogContent('attended'), note, photoIds },
+      photoSources,
+    },
   ]);
 }
 

@@ -76,3 +76,8 @@ test.each([
 ])('a user cannot gain access by %s', async (_, actor, writes) => {
   expect(await tryWrite(actor, writes)).toBe(false);
 });
+
+test("another user's manual game cannot be logged", async () => {
+  const log = buildLogData('manual_owner_1', { userId: 'follower', source: 'manual' });
+  expect(await tryWrite('follower', { 'gameLogs/follower_manual_owner_1': log })).toBe(false);
+});

@@ -1,4 +1,6 @@
-import { computeHaversineMeters, HOUR_MS, indexById } from '@/entities';
+import { computeHaversineMeters, indexById } from '@/entities';
+
+const HOUR_MS = 3_600_000;
 
 /** The specification's rule, applied to every photo and every game. Returns sorted photo ids by game id. */
 export function matchAllPairs({ photos, venues, games }) {

@@ -1,6 +1,6 @@
 import {
   createEmptyLogContent,
-  getLogId,
+  toGameLog,
   indexReferenceData,
   type GameLog,
   type ProviderGame,
@@ -34,19 +34,11 @@ export function buildGame(overrides: Partial<ProviderGame> = {}): ProviderGame {
 }
 
 export function buildLog(game, overrides: Partial<GameLog> = {}): GameLog {
-  const userId = overrides.userId ?? 'ann';
-  const { id: gameId, startAt, source } = game;
-  return {
-    ...createEmptyLogContent('attended'),
-    id: getLogId(userId, gameId),
-    userId,
-    gameId,
-    startAt,
-    source,
+  const log = toGameLog(overrides.userId ?? 'ann', game, createEmptyLogContent('attended'), {
     createdAt: 1,
     updatedAt: 1,
-    ...overrides,
-  };
+  });
+  return { ...log, ...overrides };
 }
 
 export function buildLine(gameId, overrides = {}) {

@@ -48,8 +48,9 @@ async function removeReferences(db: Firestore, userId: string): Promise<void> {
 /** Deletes everything that refers to `userId`. Idempotent, so a retry completes an interrupted run. */
 export async function deleteAccountData(db: Firestore, userId: string): Promise<void> {
   const batch = db.batch().set(getTombstoneRef(db, userId), { deletedAt: FieldValue.serverTimestamp() });
-  for (const collection of ['users', 'following', 'prefs'])
+  for (const collection of ['users', 'following', 'prefs']) {
     batch.delete(db.collection(collection).doc(userId));
+  }
   await batch.commit();
 
   for (const [collection, field] of OWNED_DOCUMENT_FIELDS) {

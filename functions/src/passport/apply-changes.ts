@@ -4,6 +4,7 @@ import {
   EMPTY_REFERENCE_DATA,
   getAccoladeKey,
   getLogId,
+  isDefined,
   removeDuplicates,
   tallyLoggedGames,
   type Accolade,
@@ -73,8 +74,9 @@ function addAccoladeWrites(
   for (const accolade of accolades) {
     const id = getAccoladeId(userId, accolade);
     currentById[id] = JSON.stringify(accolade);
-    if (currentById[id] !== storedById[id])
+    if (currentById[id] !== storedById[id]) {
       batch.set(db.collection('accolades').doc(id), { ...accolade, userId });
+    }
   }
   for (const id of Object.keys(storedById)) {
     if (!(id in currentById)) batch.delete(db.collection('accolades').doc(id));
@@ -90,7 +92,9 @@ export async function applyQueuedChanges(db: Firestore, userId: string): Promise
   if (changes.empty) return;
 
   const { entriesByGameId } = state;
-  const gameIds = removeDuplicates(changes.docs.map((change) => change.get('gameId') as string));
+  const gameIds = removeDuplicates(
+    changes.docs.map((change) => change.get('gameId') as string | null),
+  ).filter(isDefined);
   await Promise.all(
     gameIds.map(async (gameId) => {
       const entry = await readEntry(db, userId, gameId);
@@ -98,9 +102,16 @@ export async function applyQueuedChanges(db: Firestore, userId: string): Promise
       else delete entriesByGameId[gameId];
     }),
   );
-  const passport = tallyEntries(Object.values(entriesByGameId), await readReferenceData(db));
+  const reference = await readReferenceData(db);
+  const entries = Object.values(entriesByGameId);
+  const passport = tallyEntries(entries, reference);
+  // Other users cannot read manual games, so the counts that they see exclude them.
+  const sharedCounts = tallyEntries(
+    entries.filter(({ game }) => game.source === 'provider'),
+    reference,
+  ).counts;
 
-  const batch = db.batch().set(db.collection('passports').doc(userId), passport.counts);
+  const batch = db.batch().set(db.collection('passports').doc(userId), { ...passport.counts, sharedCounts });
   const accoladesById = addAccoladeWrites(db, batch, userId, passport.accolades, state.accoladesById);
   addTallyWrites(db, batch, userId, { parts, state: { entriesByGameId, accoladesById } });
   for (const change of changes.docs) batch.delete(change.ref);

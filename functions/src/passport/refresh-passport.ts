@@ -6,9 +6,10 @@ import { applyQueuedChanges, getChangeQueue } from './apply-changes';
 import { acquireLease } from './lease';
 import { getTallyRef } from './tally-state';
 
-export interface LogChange {
+export interface PassportChange {
   userId: string;
-  gameId: string;
+  /** Absent if no log changed, which recomputes the passport with the current reference data. */
+  gameId?: string;
   /** Stable across retries of one event. */
   eventId: string;
 }
@@ -23,13 +24,16 @@ export async function deletePassportData(db: Firestore, userId: string): Promise
  * Brings a user's counts and accolades up to date with the current state of one log. The change is
  * queued, and one worker per user drains the queue, so events may repeat, reorder or run concurrently.
  */
-export async function refreshPassport(db: Firestore, { userId, gameId, eventId }: LogChange): Promise<void> {
+export async function refreshPassport(
+  db: Firestore,
+  { userId, gameId, eventId }: PassportChange,
+): Promise<void> {
   if (await isAccountDeleted(db, userId)) return;
 
   const queue = getChangeQueue(db, userId);
   const leaseRef = getTallyRef(db, userId);
   try {
-    await queue.add({ gameId });
+    await queue.add({ gameId: gameId ?? null });
     while (await acquireLease(leaseRef, eventId)) {
       await applyQueuedChanges(db, userId).finally(() => leaseRef.delete());
       if ((await queue.limit(1).get()).empty) break;

@@ -12,9 +12,9 @@ async function findAccount(auth: Auth, email: string): Promise<UserRecord | unde
 
 /**
  * Auth's public endpoints let anyone register, or switch to, an address that they do not control.
- * Returns the account that rightfully holds `email`, after detaching any other account from it.
+ * Returns the account that has verified `email`, after detaching any other account from it.
  */
-async function findRightfulAccount(
+async function findVerifiedAccount(
   auth: Auth,
   db: Firestore,
   email: string,
@@ -41,7 +41,7 @@ async function findRightfulAccount(
 /** Returns a custom token for the owner of `email`. Call it only after the code check has passed. */
 export async function createSignInToken(auth: Auth, db: Firestore, email: string): Promise<string> {
   const account =
-    (await findRightfulAccount(auth, db, email)) ?? (await auth.createUser({ email, emailVerified: true }));
+    (await findVerifiedAccount(auth, db, email)) ?? (await auth.createUser({ email, emailVerified: true }));
   await auth.setCustomUserClaims(account.uid, { ...account.customClaims, verifiedEmail: email });
   return auth.createCustomToken(account.uid);
 }

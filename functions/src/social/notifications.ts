@@ -1,5 +1,11 @@
 import type { Comment, Follow, GameLog, Notification } from '@/entities';
-import { FieldValue, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+  type Timestamp,
+} from 'firebase-admin/firestore';
 
 import { getTombstoneRef } from '../account/tombstone';
 
@@ -14,61 +20,67 @@ export function getNotificationRef(
   return db.collection('notifications').doc(`${kind}_${eventKey}`);
 }
 
+function getCreatedAt(snapshot: DocumentSnapshot): number {
+  return (snapshot.get('createdAt') as Timestamp).toMillis();
+}
+
+/** Writes one notification per `source` document. Ids are reused, so one that predates `source` is replaced. */
 async function createNotificationOnce(
-  db: Firestore,
+  source: DocumentSnapshot,
   eventKey: string,
   content: NotificationContent,
 ): Promise<void> {
   if (content.userId === content.actorId) return;
+  const db = source.ref.firestore;
   const notificationRef = getNotificationRef(db, content.kind, eventKey);
   await db.runTransaction(async (transaction) => {
-    const snapshots = await transaction.getAll(
+    const [existing, ...tombstones] = await transaction.getAll(
       notificationRef,
       getTombstoneRef(db, content.userId),
       getTombstoneRef(db, content.actorId),
     );
-    if (snapshots.some((snapshot) => snapshot.exists)) return;
-    transaction.create(notificationRef, { ...content, read: false, createdAt: FieldValue.serverTimestamp() });
+    const isAlreadySent = existing?.exists && getCreatedAt(existing) >= getCreatedAt(source);
+    if (isAlreadySent || tombstones.some((tombstone) => tombstone.exists)) return;
+    transaction.set(notificationRef, { ...content, read: false, createdAt: FieldValue.serverTimestamp() });
   });
 }
 
 export async function notifyFollowee(db: Firestore, followId: string): Promise<void> {
-  const follow = (await db.collection('follows').doc(followId).get()).data() as Follow | undefined;
-  if (!follow) return;
-  await createNotificationOnce(db, followId, {
-    kind: follow.status === 'pending' ? 'followRequest' : 'follow',
-    userId: follow.followeeId,
-    actorId: follow.followerId,
-    refId: follow.followerId,
+  const follow = await db.collection('follows').doc(followId).get();
+  if (!follow.exists) return;
+  const { status, followerId, followeeId } = follow.data() as Follow;
+  const kind = status === 'pending' ? 'followRequest' : 'follow';
+  await createNotificationOnce(follow, followId, {
+    kind,
+    userId: followeeId,
+    actorId: followerId,
+    refId: followerId,
   });
 }
 
 export async function notifyLogOwner(db: Firestore, commentId: string): Promise<void> {
-  const comment = (await db.collection('comments').doc(commentId).get()).data() as Comment | undefined;
-  if (!comment) return;
-  await createNotificationOnce(db, commentId, {
+  const comment = await db.collection('comments').doc(commentId).get();
+  if (!comment.exists) return;
+  const { logOwnerId, userId: actorId, logId } = comment.data() as Comment;
+  await createNotificationOnce(comment, commentId, {
     kind: 'comment',
-    userId: comment.logOwnerId,
-    actorId: comment.userId,
-    refId: comment.logId,
+    userId: logOwnerId,
+    actorId,
+    refId: logId,
   });
 }
 
 /** Notifies those of `addedUserIds` who are still tagged on the log. */
 export async function notifyTaggedUsers(db: Firestore, logId: string, addedUserIds: string[]): Promise<void> {
   if (addedUserIds.length === 0) return;
-  const log = (await db.collection('gameLogs').doc(logId).get()).data() as GameLog | undefined;
-  if (!log) return;
+  const log = await db.collection('gameLogs').doc(logId).get();
+  if (!log.exists) return;
+  const { userId: actorId, taggedUserIds } = log.data() as GameLog;
   await Promise.all(
     addedUserIds
-      .filter((userId) => log.taggedUserIds.includes(userId))
+      .filter((userId) => taggedUserIds.includes(userId))
       .map((userId) =>
-        createNotificationOnce(db, `${logId}_${userId}`, {
-          kind: 'tag',
-          userId,
-          actorId: log.userId,
-          refId: logId,
-        }),
+        createNotificationOnce(log, `${logId}_${userId}`, { kind: 'tag', userId, actorId, refId: logId }),
       ),
   );
 }

@@ -5,16 +5,16 @@ import { useFeedback } from '@/context/feedback-context';
 
 /**
  * Asks before any navigation, including a back gesture or button, removes a screen with unsaved input.
- * Returns a function that lifts the guard, to call before navigating away after a save.
+ * Returns a function that disables the guard, to call before navigating away after a save.
  */
 export function useDiscardGuard(isDirty: boolean): () => void {
   const navigation = useNavigation();
   const { requestConfirmation } = useFeedback();
-  const isLiftedRef = useRef(false);
+  const isDisabledRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
     const canLeave =
-      isLiftedRef.current ||
+      isDisabledRef.current ||
       (await requestConfirmation({
         title: 'Discard your changes?',
         message: "What you entered hasn't been saved.",
@@ -25,6 +25,6 @@ export function useDiscardGuard(isDirty: boolean): () => void {
   });
 
   return () => {
-    isLiftedRef.current = true;
+    isDisabledRef.current = true;
   };
 }

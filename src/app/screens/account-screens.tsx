@@ -34,10 +34,10 @@ export function OnboardingScreen() {
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const form = useProfileForm(useCurrentUser());
-  const liftGuard = useDiscardGuard(form.isDirty);
+  const disableGuard = useDiscardGuard(form.isDirty);
 
   function handleSaved(): void {
-    liftGuard();
+    disableGuard();
     navigation.goBack();
   }
 

@@ -57,7 +57,7 @@ function LogDetail({ logged, onDeleted }: { logged: OwnLog; onDeleted(): void })
   const { deleteLog } = useLogActions();
   const describeDeletion = useDeletionWarning();
   const draft = useCommentDraft(log);
-  const liftGuard = useDiscardGuard(draft.isDirty);
+  const disableGuard = useDiscardGuard(draft.isDirty);
   const scrollRef = useRef<ScrollView>(null);
   // The sections that need requests render in a second pass, so that the saved log appears first.
   const isFirstRenderDone = useDeferredValue(true, false);
@@ -69,9 +69,10 @@ function LogDetail({ logged, onDeleted }: { logged: OwnLog; onDeleted(): void })
         message: describeDeletion(log),
         confirmLabel: 'Delete',
       }))
-    )
+    ) {
       return;
-    liftGuard();
+    }
+    disableGuard();
     onDeleted();
     await deleteLog(game);
   }
@@ -133,8 +134,9 @@ function MissingLog({ logId }: { logId: string }) {
 export function LogDetailScreen({ route, navigation }: ScreenProps<'LogDetail'>) {
   const { logId } = route.params;
   const result = useLogById(logId);
-  if (result.data)
+  if (result.data) {
     return <LogDetail key={logId} logged={result.data} onDeleted={() => navigation.goBack()} />;
+  }
   return (
     <StackFrame title={TITLE}>
       <AsyncContent result={result}>{() => <MissingLog logId={logId} />}</AsyncContent>

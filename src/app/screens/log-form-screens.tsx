@@ -20,13 +20,13 @@ interface EditorScreenProps extends Pick<ScreenProps<'LogForm' | 'ManualEntry'>,
 function EditorScreen({ game, manualDefaults, navigation }: EditorScreenProps) {
   const { openLog } = useLinks();
   const editor = useLogEditor(game, manualDefaults);
-  const liftGuard = useDiscardGuard(editor.isDirty);
+  const disableGuard = useDiscardGuard(editor.isDirty);
   const { logForm, providerGame } = editor;
   const newLogTitle = providerGame ? 'Log this game' : 'Enter a game';
 
   function handleSaved(logId: string): void {
     if (!navigation.isFocused()) return;
-    liftGuard();
+    disableGuard();
     const wasOpenedFromDetail = editor.isEditing && navigation.getState().routes.at(-2)?.name === 'LogDetail';
     if (wasOpenedFromDetail) navigation.popTo('LogDetail', { logId });
     else navigation.replace('LogDetail', { logId });

@@ -25,7 +25,7 @@ export function SeasonScreen({ route: { params: subject } }: ScreenProps<'Season
   const { openTab, openManualEntry } = useLinks();
   const { reference } = useCatalogue();
   const selection = useSeasonSelection();
-  const liftGuard = useDiscardGuard(selection.gamesById.size > 0);
+  const disableGuard = useDiscardGuard(selection.gamesById.size > 0);
   const venue = subject.kind === 'venue' ? reference.venuesById.get(subject.id) : undefined;
   const team = reference.teams.find(({ id, homeVenueId }) => subject.id === (venue ? homeVenueId : id));
   const sport = reference.leaguesById.get(team?.leagueId ?? '')?.sport;
@@ -33,7 +33,7 @@ export function SeasonScreen({ route: { params: subject } }: ScreenProps<'Season
     openManualEntry(venue ? { sport, venue: venue.name } : { sport, homeTeam: team?.name });
 
   function handleSaved(): void {
-    liftGuard();
+    disableGuard();
     const hasPastGame = [...selection.gamesById.values()].some((game) => game.startAt <= Date.now());
     openTab(hasPastGame ? 'Passport' : 'Profile');
   }

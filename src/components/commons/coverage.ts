@@ -10,9 +10,9 @@ export function formatCoverage(manifest: CatalogueManifest, league: League): str
   for (const { leagueId, firstDate, lastDate } of manifest.seasons) {
     if (leagueId !== league.id) continue;
     const previous = spans.at(-1);
-    if (!previous || firstDate > addDays(previous.lastDate, MAX_OFF_SEASON_DAYS))
+    if (!previous || firstDate > addDays(previous.lastDate, MAX_OFF_SEASON_DAYS)) {
       spans.push({ firstDate, lastDate });
-    else if (lastDate > previous.lastDate) previous.lastDate = lastDate;
+    } else if (lastDate > previous.lastDate) previous.lastDate = lastDate;
   }
   const labels = spans.map(({ firstDate, lastDate }) =>
     [...new Set([firstDate, lastDate].map(formatMonth))].join(' to '),

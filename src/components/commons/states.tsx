@@ -36,8 +36,13 @@ export function EmptyState({ icon, title, hint, children }: EmptyStateProps) {
 
 export function LoadingState() {
   return (
-    <View className="grow items-center justify-center py-8">
-      <ActivityIndicator aria-label="Loading" color={useThemeColors().muted} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      className="grow items-center justify-center py-8"
+    >
+      <ActivityIndicator aria-hidden color={useThemeColors().muted} />
     </View>
   );
 }
@@ -97,8 +102,9 @@ interface InlineAsyncContentProps<Data> {
 /** A compact `AsyncContent` for one section of a screen. */
 export function InlineAsyncContent<Data>({ result, subject, children }: InlineAsyncContentProps<Data>) {
   if (result.data !== undefined) return children(result.data);
-  if (!result.error)
+  if (!result.error) {
     return <View role="progressbar" aria-label="Loading" className="h-11 rounded-lg bg-surface" />;
+  }
   return (
     <View className="flex-row items-center gap-2">
       <Text variant="caption" className="flex-1">

@@ -1,12 +1,15 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Text } from './text';
 
 export function ErrorText({ message }: { message: string | undefined }) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="caption" tone="danger">
+    <Text role="alert" variant="caption" tone="danger">
       {message}
     </Text>
   );

@@ -29,7 +29,11 @@ export function Sheet({ title, onClose, isFullHeight, children }: SheetProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim/50">
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        className="flex-1 bg-scrim/50"
+      >
         <View className="flex-1 justify-end" style={{ paddingTop: insets.top + TOP_MARGIN }}>
           <Pressable
             aria-hidden

@@ -15,6 +15,7 @@ const MAX_SEARCH_LENGTH = 100;
 export function Input({ hasError, className = '', ...props }: TextInputProps & { hasError?: boolean }) {
   return (
     <TextInput
+      maxFontSizeMultiplier={1.5}
       className={`min-h-11 min-w-0 rounded-lg border bg-background px-3 py-2 font-regular text-[16px] text-strong placeholder:text-muted ${hasError ? 'border-danger' : 'border-outline'} ${className}`}
       {...props}
     />

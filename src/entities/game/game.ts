@@ -39,7 +39,7 @@ export interface ManualGame extends GameFields {
   venueCity: string;
   venueCountry: string;
   timeZone: string;
-  /** If false, `startAt` is noon on `localDate`. */
+  /** If false, `startAt` is an estimate within `localDate`. */
   hasStartTime: boolean;
 }
 

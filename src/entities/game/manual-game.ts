@@ -7,11 +7,11 @@ import { findCountry, getCountryName } from '../catalogue/countries';
 import { limitLength } from '../common/length-limit';
 import { createRandomId } from '../common/random-id';
 import { collapseWhitespace, normalizeText } from '../common/text';
-import { parseTimeOfDay, toTimestamp } from '../common/time';
+import { parseTimeOfDay, toLocalDateTime, toTimestamp, type LocalDate } from '../common/time';
 
 export const MAX_MANUAL_NAME_LENGTH = 80;
 export const MIN_GAME_YEAR = 1930;
-const DEFAULT_START_TIME = '12:00';
+const NOON = '12:00';
 
 function createNameSchema(requiredMessage: string) {
   return z
@@ -51,6 +51,8 @@ export interface ManualGameContext {
   /** The time zone of a venue that is not in the catalogue. */
   defaultTimeZone: string;
   now: number;
+  /** Whether the game is logged as Going. */
+  isUpcoming?: boolean;
 }
 
 export function createManualGameId(ownerId: string): string {
@@ -82,6 +84,18 @@ export function findVenue(reference: ReferenceIndex, name: string, city: string)
   );
 }
 
+/** Noon, unless the game is today and noon would contradict whether it is upcoming. */
+function getDefaultStartTime(
+  date: LocalDate,
+  timeZone: string,
+  { now, isUpcoming }: ManualGameContext,
+): string {
+  const current = toLocalDateTime(now, timeZone);
+  if (date !== current.date) return NOON;
+  if (isUpcoming) return '23:59';
+  return current.time < NOON ? current.time : NOON;
+}
+
 function buildManualGame(values: ManualGameValues, context: ManualGameContext): ManualGame {
   const { reference } = context;
   const homeTeam = findTeam(reference, values.sport, values.homeTeam);
@@ -108,7 +122,11 @@ function buildManualGame(values: ManualGameValues, context: ManualGameContext): 
     venueCountry: country,
     timeZone,
     localDate: values.date,
-    startAt: toTimestamp(values.date, startTime ?? DEFAULT_START_TIME, timeZone),
+    startAt: toTimestamp(
+      values.date,
+      startTime ?? getDefaultStartTime(values.date, timeZone, context),
+      timeZone,
+    ),
     hasStartTime: startTime !== undefined,
     status: hasScore ? 'final' : 'scheduled',
     ...(hasScore && { homeScore: Number(values.homeScore), awayScore: Number(values.awayScore) }),

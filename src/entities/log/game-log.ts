@@ -1,6 +1,5 @@
 import * as z from 'zod';
 
-import { removeDuplicates } from '../common/collections';
 import { limitLength } from '../common/length-limit';
 import { collapseWhitespace } from '../common/text';
 import { PRE_GAME_WINDOW_MS, type Game, type GameSource } from '../game/game';
@@ -57,6 +56,16 @@ export function getLogId(userId: string, gameId: string): string {
   return `${userId}_${gameId}`;
 }
 
+export function toGameLog(
+  userId: string,
+  game: Game,
+  content: LogContent,
+  timestamps: Pick<GameLog, 'createdAt' | 'updatedAt'>,
+): GameLog {
+  const { id: gameId, startAt, source } = game;
+  return { id: getLogId(userId, gameId), userId, gameId, startAt, source, ...timestamps, ...content };
+}
+
 /** Inverse of `getLogId`. User ids contain no underscore. */
 export function parseLogId(logId: string): { userId: string; gameId: string } {
   const [userId = '', ...gameIdParts] = logId.split('_');
@@ -82,22 +91,6 @@ export function createEmptyLogContent(status: LogStatus): LogContent {
 
 export function createDefaultLogContent(game: Game, now: number): LogContent {
   return createEmptyLogContent(getStatusError('attended', game, now) ? 'going' : 'attended');
-}
-
-/** Combines two logs of one game that were created independently. A value in `added` takes precedence. */
-export function mergeLogContent(stored: LogContent, added: LogContent): LogContent {
-  return {
-    status: added.status,
-    seat: added.seat ?? stored.seat,
-    rating: added.rating ?? stored.rating,
-    note: added.note ?? stored.note,
-    isSpecial: added.isSpecial || stored.isSpecial,
-    taggedUserIds: removeDuplicates([...stored.taggedUserIds, ...added.taggedUserIds]).slice(
-      0,
-      MAX_TAG_COUNT,
-    ),
-    photoIds: removeDuplicates([...stored.photoIds, ...added.photoIds]).slice(0, MAX_PHOTO_COUNT),
-  };
 }
 
 export function createLogContentSchema(game: Game, now: number) {

@@ -41,8 +41,9 @@ export function createVenueLocator(
   const getBand = (latitude: number) => Math.floor(latitude / LATITUDE_BAND_DEGREES);
   const venuesByBand = new Map<number, VenueLocation[]>();
   for (const venue of venues) {
-    for (const offset of [-1, 0, 1])
+    for (const offset of [-1, 0, 1]) {
       getOrInsert(venuesByBand, getBand(venue.lat) + offset, () => []).push(venue);
+    }
   }
 
   return (position) => {

@@ -1,15 +1,16 @@
 import type { CatalogueRepository } from '@/api/repositories/interfaces';
-import { groupBy, splitIntoChunks, type GameLog } from '@/entities';
+import { groupBy, type GameLog } from '@/entities';
 
 import type { AccountStorage } from '../account-storage';
+import { createAdaptiveBatchRunner } from '../adaptive-batch';
 import { coalesceRuns } from '../concurrency';
+import { decodeBoxScores, encodeBoxScores, type BoxScoresByGameId } from './box-score-codec';
 import { UNKNOWN_TIMESTAMP } from '../logs/flush-outbox';
 import type { OwnLogsState } from '../logs/log-store';
 import { createStore, type ReadonlyStore } from '../store';
-import { decodeBoxScores, encodeBoxScores, type BoxScoresByGameId } from './box-score-codec';
 
 const CACHE_NAME = 'box-scores';
-const FETCH_BATCH_SIZE = 250;
+const MAX_BATCH_SIZE = 250;
 
 export type BoxScoreStore = Awaited<ReturnType<typeof openBoxScoreStore>>;
 
@@ -27,23 +28,30 @@ export async function openBoxScoreStore(
   const state = createStore<BoxScoresByGameId>(json ? decodeBoxScores(json) : new Map());
   const syncError = createStore<unknown>(undefined);
 
+  const runBatch = createAdaptiveBatchRunner(MAX_BATCH_SIZE);
+
+  async function fetchBoxScores(logs: GameLog[]): Promise<void> {
+    const linesByGameId = groupBy(
+      await catalogue.getPlayerLines(logs.map((log) => log.gameId)),
+      (line) => line.gameId,
+    );
+    const { logsByGameId } = ownLogs.getState();
+    const boxScores = new Map([...state.getState()].filter(([gameId]) => logsByGameId.has(gameId)));
+    for (const { gameId, updatedAt } of logs) {
+      boxScores.set(gameId, { revision: updatedAt, lines: linesByGameId.get(gameId) ?? [] });
+    }
+    state.setState(boxScores);
+    await storage.writeCache(CACHE_NAME, encodeBoxScores(boxScores));
+  }
+
   async function fetchOutdatedBoxScores(): Promise<void> {
-    const { logs, logsByGameId } = ownLogs.getState();
-    const outdatedLogs = logs
-      .map(({ log }) => log)
+    const outdatedLogs = ownLogs
+      .getState()
+      .logs.map(({ log }) => log)
       .filter((log) => needsBoxScore(log) && log.updatedAt !== UNKNOWN_TIMESTAMP)
       .filter((log) => state.getState().get(log.gameId)?.revision !== log.updatedAt);
-
-    for (const batch of splitIntoChunks(outdatedLogs, FETCH_BATCH_SIZE)) {
-      const linesByGameId = groupBy(
-        await catalogue.getPlayerLines(batch.map((log) => log.gameId)),
-        (line) => line.gameId,
-      );
-      const boxScores = new Map([...state.getState()].filter(([gameId]) => logsByGameId.has(gameId)));
-      for (const { gameId, updatedAt } of batch)
-        boxScores.set(gameId, { revision: updatedAt, lines: linesByGameId.get(gameId) ?? [] });
-      state.setState(boxScores);
-      await storage.writeCache(CACHE_NAME, encodeBoxScores(boxScores));
+    while (outdatedLogs.length > 0) {
+      await runBatch((batchSize) => fetchBoxScores(outdatedLogs.splice(0, batchSize)));
     }
   }
 

@@ -5,8 +5,11 @@ import { AppState } from 'react-native';
 export function useForegroundEffect(effect: () => void): void {
   const runEffect = useEffectEvent(effect);
   useEffect(() => {
+    let wasInBackground = AppState.currentState === 'background';
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') runEffect();
+      if (state === 'active' && wasInBackground) runEffect();
+      // iOS reports `inactive` for overlays such as Control Centre.
+      if (state !== 'inactive') wasInBackground = state === 'background';
     });
     return () => subscription.remove();
   }, []);

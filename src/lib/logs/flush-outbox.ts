@@ -1,8 +1,9 @@
-import { getErrorCode, type OwnLogRepository, type ServiceErrorCode } from '@/api/repositories/interfaces';
-import { getLogId, type Game, type LogContent, type LoggedGame } from '@/entities';
+import { getErrorCode, type ServiceErrorCode, type Services } from '@/api/repositories/interfaces';
+import { toGameLog, type Game, type LogContent, type LogEdit, type LoggedGame } from '@/entities';
 
 import type { LogReplica } from './log-replica';
-import type { Outbox, OutboxEntry } from './outbox';
+import type { Outbox } from './outbox';
+import { hasUnsentWrite, type OutboxEntry } from './outbox-entry';
 import type { PhotoFailure, PhotoFiles } from './photo-files';
 
 const CONCURRENT_SEND_COUNT = 6;
@@ -17,19 +18,18 @@ const REJECTION_CODES: ServiceErrorCode[] = [
 /** The `createdAt` and `updatedAt` of a log whose server timestamps have not been pulled yet. */
 export const UNKNOWN_TIMESTAMP = 0;
 
-export interface FlushContext {
+export interface FlushContext extends Pick<Services, 'ownLogs' | 'connectivity'> {
   userId: string;
   outbox: Outbox;
   replica: LogReplica;
   photoFiles: PhotoFiles;
-  ownLogs: OwnLogRepository;
   reportPhotoFailures(failures: PhotoFailure[]): void;
 }
 
-interface SendResult {
+interface StepResult {
   entry: OutboxEntry;
-  /** What replaces `entry` in the outbox. Undefined removes it. */
-  nextEntry?: OutboxEntry;
+  /** The remaining work, which replaces `entry` in the outbox. */
+  nextEntry: OutboxEntry;
   /** Present if the server acknowledged a write. `content` is absent for a deletion. */
   acknowledged?: { content?: LogContent };
   /** A transient error. */
@@ -42,56 +42,51 @@ export function toLocalLog(
   content: LogContent,
   stored: LoggedGame | undefined,
 ): LoggedGame {
-  const { id: gameId, startAt, source } = game;
   const createdAt = stored?.log.createdAt ?? UNKNOWN_TIMESTAMP;
-  return {
-    game,
-    log: {
-      ...content,
-      id: getLogId(userId, gameId),
-      userId,
-      gameId,
-      startAt,
-      source,
-      createdAt,
-      updatedAt: UNKNOWN_TIMESTAMP,
-    },
-  };
+  return { game, log: toGameLog(userId, game, content, { createdAt, updatedAt: UNKNOWN_TIMESTAMP }) };
 }
 
-/** A deletion is recorded as its own step, so that a retry cannot delete the log that replaced it. */
-async function sendNextStep(context: FlushContext, entry: OutboxEntry): Promise<SendResult> {
-  const { userId, ownLogs, photoFiles } = context;
-  if (entry.deletesStoredLog || !entry.content) {
-    await ownLogs.deleteLog(userId, entry.game.id);
-    await photoFiles.removeUploadedPhotos(entry.removedPhotoIds);
-    return {
-      entry,
-      acknowledged: {},
-      nextEntry: entry.content && { ...entry, deletesStoredLog: false, removedPhotoIds: [] },
-    };
-  }
-
-  const { photos, failures } = await photoFiles.uploadPhotos(entry.newPhotos);
-  const failedIds = entry.newPhotos.filter((photo) => !photos.includes(photo)).map((photo) => photo.id);
-  const content = {
-    ...entry.content,
-    photoIds: entry.content.photoIds.filter((id) => !failedIds.includes(id)),
-  };
-  await ownLogs.saveLog(userId, {
+async function sendEdit(context: FlushContext, entry: OutboxEntry, edit: LogEdit): Promise<StepResult> {
+  const { photos, failures } = await context.photoFiles.uploadPhotos(entry.newPhotos);
+  const addedPhotoIds = photos.map((photo) => photo.id);
+  const content = await context.ownLogs.saveLog(context.userId, {
     game: entry.game,
-    content,
-    isCreation: entry.isCreation,
+    edit: { ...edit, addedPhotoIds },
     newPhotos: photos,
   });
-  await photoFiles.removeUploadedPhotos([...entry.removedPhotoIds, ...failedIds]);
-  context.reportPhotoFailures(failures);
-  return { entry, acknowledged: { content } };
+
+  const isUnused = (photoId: string) => !content.photoIds.includes(photoId);
+  context.reportPhotoFailures([
+    ...failures,
+    ...addedPhotoIds.filter(isUnused).map(() => 'over-limit' as const),
+  ]);
+  const unusedPhotoIds = [...entry.unusedPhotoIds, ...edit.addedPhotoIds, ...edit.removedPhotoIds].filter(
+    isUnused,
+  );
+  return {
+    entry,
+    acknowledged: { content },
+    nextEntry: { ...entry, edit: undefined, newPhotos: [], unusedPhotoIds },
+  };
 }
 
-function toFailedResult(entry: OutboxEntry, error: unknown): SendResult {
+/** Each step is recorded before the next one, so that a retry never repeats an earlier step. */
+async function runNextStep(context: FlushContext, entry: OutboxEntry): Promise<StepResult> {
+  if (entry.deletesStoredLog) {
+    const deletedPhotoIds = await context.ownLogs.deleteLog(context.userId, entry.game.id);
+    const unusedPhotoIds = [...entry.unusedPhotoIds, ...deletedPhotoIds];
+    return { entry, acknowledged: {}, nextEntry: { ...entry, deletesStoredLog: false, unusedPhotoIds } };
+  }
+  if (entry.edit) return sendEdit(context, entry, entry.edit);
+
+  await context.photoFiles.removeUploadedPhotos(entry.unusedPhotoIds);
+  return { entry, nextEntry: { ...entry, unusedPhotoIds: [] } };
+}
+
+function toFailedResult(entry: OutboxEntry, error: unknown): StepResult {
   const code = getErrorCode(error);
-  return REJECTION_CODES.includes(code)
+  const isRejected = hasUnsentWrite(entry) && REJECTION_CODES.includes(code);
+  return isRejected
     ? { entry, nextEntry: { ...entry, rejection: code } }
     : { entry, nextEntry: entry, error };
 }
@@ -99,7 +94,7 @@ function toFailedResult(entry: OutboxEntry, error: unknown): SendResult {
 /** The replica is saved first, so that a crash in between repeats a write instead of hiding it. */
 async function recordResults(
   { userId, replica, outbox }: FlushContext,
-  results: SendResult[],
+  results: StepResult[],
 ): Promise<void> {
   const { logsByGameId } = replica.getState();
   await replica.applyWrites(
@@ -110,18 +105,19 @@ async function recordResults(
         acknowledged?.content && toLocalLog(userId, game, acknowledged.content, logsByGameId.get(game.id)),
       ]),
   );
+  const hasRemainingWork = (entry: OutboxEntry) => hasUnsentWrite(entry) || entry.unusedPhotoIds.length > 0;
   // An entry that the user changed in flight stays queued.
   await outbox.updateEntries((entries) =>
     results
       .filter(({ entry, nextEntry }) => entries.get(entry.game.id) === entry && nextEntry !== entry)
-      .map(({ entry, nextEntry }) => [entry.game.id, nextEntry]),
+      .map(({ entry, nextEntry }) => [entry.game.id, hasRemainingWork(nextEntry) ? nextEntry : undefined]),
   );
 }
 
-/** Sends every entry that has not been rejected. Rejects with the first transient error, if any. */
-export async function flushOutbox(context: FlushContext): Promise<void> {
+/** Sends every entry that has not been rejected. Resolves to the first transient error, if any. */
+export async function flushOutbox(context: FlushContext): Promise<unknown> {
   const errorsByEntry = new Map<OutboxEntry, unknown>();
-  for (;;) {
+  do {
     const entries = [...context.outbox.getEntries().values()]
       .filter((entry) => !entry.rejection && !errorsByEntry.has(entry))
       .slice(0, CONCURRENT_SEND_COUNT);
@@ -129,15 +125,13 @@ export async function flushOutbox(context: FlushContext): Promise<void> {
 
     const results = await Promise.all(
       entries.map((entry) =>
-        sendNextStep(context, entry).catch((error: unknown) => toFailedResult(entry, error)),
+        runNextStep(context, entry).catch((error: unknown) => toFailedResult(entry, error)),
       ),
     );
     await recordResults(context, results);
     for (const { entry, error } of results) {
       if (error) errorsByEntry.set(entry, error);
     }
-    if (results.every(({ error }) => getErrorCode(error) === 'offline')) break;
-  }
-  const [firstError] = errorsByEntry.values();
-  if (firstError) throw firstError;
+  } while (context.connectivity.isOnline());
+  return [...errorsByEntry.values()][0];
 }

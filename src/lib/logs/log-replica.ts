@@ -2,10 +2,12 @@ import type { ChangeCursor, Services } from '@/api/repositories/interfaces';
 import { indexById, type LoggedGame } from '@/entities';
 
 import type { AccountStorage } from '../account-storage';
+import { createAdaptiveBatchRunner } from '../adaptive-batch';
 import { createStore } from '../store';
+import { decodeLogs, encodeLogs, type EncodedLogs } from './log-codec';
 
 const CACHE_NAME = 'logs';
-const PAGE_SIZE = 200;
+const MAX_PAGE_SIZE = 200;
 
 export interface ReplicaState {
   logsByGameId: ReadonlyMap<string, LoggedGame>;
@@ -14,7 +16,7 @@ export interface ReplicaState {
   isComplete: boolean;
 }
 
-type CachedReplica = Omit<ReplicaState, 'logsByGameId'> & { logs: LoggedGame[] };
+type CachedReplica = Omit<ReplicaState, 'logsByGameId'> & { logs: EncodedLogs };
 
 export type LogReplica = ReturnType<typeof createLogReplica>;
 
@@ -26,33 +28,44 @@ export function createLogReplica(
 ) {
   const store = createStore<ReplicaState>({ logsByGameId: new Map(), isComplete: false });
 
+  const runBatch = createAdaptiveBatchRunner(MAX_PAGE_SIZE);
+
   async function updateState(update: Partial<ReplicaState>): Promise<void> {
     store.setState({ ...store.getState(), ...update });
     const { logsByGameId, ...metadata } = store.getState();
-    const cached: CachedReplica = { ...metadata, logs: [...logsByGameId.values()] };
+    const cached: CachedReplica = { ...metadata, logs: encodeLogs([...logsByGameId.values()]) };
     await storage.writeCache(CACHE_NAME, JSON.stringify(cached));
   }
 
-  /** Merges every log after `startCursor`, saving after each page. Returns the game ids that it listed. */
-  async function pullPages(startCursor: ChangeCursor | undefined): Promise<Set<string>> {
-    const listedGameIds = new Set<string>();
-    for (let cursor = startCursor; ;) {
-      const page = await ownLogs.listChangedLogs(userId, cursor, PAGE_SIZE);
-      const lastLog = page.at(-1);
-      if (!lastLog) return listedGameIds;
-
-      const logsByGameId = new Map(store.getState().logsByGameId);
-      const changedLogs = page.filter((log) => logsByGameId.get(log.gameId)?.log.updatedAt !== log.updatedAt);
+  /** Merges and saves one page of logs after `cursor`. */
+  async function pullPage(cursor: ChangeCursor | undefined, pageSize: number) {
+    const page = await ownLogs.listChangedLogs(userId, cursor, pageSize);
+    const lastLog = page.at(-1);
+    if (lastLog) {
+      const changedLogs = page.filter(
+        (log) => store.getState().logsByGameId.get(log.gameId)?.log.updatedAt !== log.updatedAt,
+      );
       const gamesById = indexById(await catalogue.getGames(changedLogs.map((log) => log.gameId)));
-      for (const log of page) {
-        listedGameIds.add(log.gameId);
+      const logsByGameId = new Map(store.getState().logsByGameId);
+      for (const log of changedLogs) {
         const game = gamesById.get(log.gameId);
         if (game) logsByGameId.set(log.gameId, { log, game });
       }
-      cursor = { updatedAt: lastLog.updatedAt, id: lastLog.id };
-      await updateState({ logsByGameId, cursor });
-      if (page.length < PAGE_SIZE) return listedGameIds;
+      await updateState({ logsByGameId, cursor: { updatedAt: lastLog.updatedAt, id: lastLog.id } });
     }
+    return { gameIds: page.map((log) => log.gameId), nextCursor: page[pageSize - 1] };
+  }
+
+  /** Merges every log after `startCursor`. Returns the game ids that it listed. */
+  async function pullPages(startCursor: ChangeCursor | undefined): Promise<Set<string>> {
+    const listedGameIds: string[] = [];
+    let cursor = startCursor;
+    do {
+      const { gameIds, nextCursor } = await runBatch((pageSize) => pullPage(cursor, pageSize));
+      listedGameIds.push(...gameIds);
+      cursor = nextCursor;
+    } while (cursor);
+    return new Set(listedGameIds);
   }
 
   return {
@@ -63,7 +76,10 @@ export function createLogReplica(
       const json = await storage.readCache(CACHE_NAME);
       if (!json) return;
       const { logs, ...metadata } = JSON.parse(json) as CachedReplica;
-      store.setState({ ...metadata, logsByGameId: new Map(logs.map((logged) => [logged.game.id, logged])) });
+      store.setState({
+        ...metadata,
+        logsByGameId: new Map(decodeLogs(userId, logs).map((logged) => [logged.game.id, logged])),
+      });
     },
 
     /** Costs one query and one count if nothing has changed. */

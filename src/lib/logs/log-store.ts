@@ -1,12 +1,14 @@
 import type { Services } from '@/api/repositories/interfaces';
 import {
+  applyLogEdit,
   compareGames,
   createDefaultLogContent,
+  createEmptyLogContent,
+  createLogEdit,
   removeDuplicates,
   type Game,
   type LogContent,
   type LoggedGame,
-  type Photo,
 } from '@/entities';
 
 import type { AccountStorage } from '../account-storage';
@@ -14,7 +16,14 @@ import { coalesceRuns, createMutex } from '../concurrency';
 import { createStore, type ReadonlyStore } from '../store';
 import { flushOutbox, toLocalLog } from './flush-outbox';
 import { createLogReplica, type ReplicaState } from './log-replica';
-import { createOutbox, type OutboxEntries, type OutboxEntry } from './outbox';
+import { createOutbox, type OutboxEntries } from './outbox';
+import {
+  appendDeletion,
+  appendEdit,
+  hasUnsentWrite,
+  listKnownPhotoIds,
+  type OutboxEntry,
+} from './outbox-entry';
 import { createPhotoFiles, type PhotoFailure, type PhotoSource } from './photo-files';
 
 export interface OwnLog extends LoggedGame {
@@ -35,6 +44,8 @@ export interface OwnLogsState {
 export interface LogDraft {
   game: Game;
   content: LogContent;
+  /** The content that the user started from. Only differences from it are saved. Absent for a new log. */
+  baseContent?: LogContent;
   photoSources?: readonly PhotoSource[];
 }
 
@@ -43,50 +54,30 @@ export interface SaveEvent {
   currentLogs: OwnLog[];
 }
 
-type LogServices = Pick<Services, 'ownLogs' | 'catalogue' | 'images' | 'stagedPhotos' | 'mediaStore'>;
-type LogChange = Pick<OutboxEntry, 'game' | 'content' | 'newPhotos'>;
+type LogServices = Pick<
+  Services,
+  'connectivity' | 'ownLogs' | 'catalogue' | 'images' | 'stagedPhotos' | 'mediaStore'
+>;
 
 function mergeState(userId: string, replica: ReplicaState, entries: OutboxEntries): OwnLogsState {
   const logsByGameId = new Map<string, OwnLog>(replica.logsByGameId);
-  for (const [gameId, { game, content, deletesStoredLog, rejection }] of entries) {
+  for (const [gameId, { game, edit, deletesStoredLog, rejection }] of entries) {
     if (rejection) continue;
     if (deletesStoredLog) logsByGameId.delete(gameId);
-    if (content)
+    const stored = logsByGameId.get(gameId);
+    if (edit) {
       logsByGameId.set(gameId, {
-        ...toLocalLog(userId, game, content, logsByGameId.get(gameId)),
+        ...toLocalLog(userId, game, applyLogEdit(stored?.log, edit), stored),
         isPending: true,
       });
+    }
   }
   return {
     logs: [...logsByGameId.values()].sort((left, right) => compareGames(right.game, left.game)),
     logsByGameId,
     rejectedByGameId: new Map([...entries].filter(([, entry]) => entry.rejection)),
-    unsyncedCount: entries.size,
+    unsyncedCount: [...entries.values()].filter(hasUnsentWrite).length,
     isComplete: replica.isComplete,
-  };
-}
-
-/** Returns the id of every photo of one log that may be in the MediaStore. */
-function listKnownPhotoIds(stored: LoggedGame | undefined, queued: OutboxEntry | undefined): string[] {
-  return removeDuplicates(
-    [stored?.log.photoIds, queued?.content?.photoIds, queued?.removedPhotoIds].flatMap((ids) => ids ?? []),
-  );
-}
-
-function mergeChange(
-  { game, content, newPhotos }: LogChange,
-  replica: ReplicaState,
-  queued: OutboxEntry | undefined,
-): OutboxEntry {
-  const stored = replica.logsByGameId.get(game.id);
-  const keptIds = content?.photoIds ?? [];
-  return {
-    game,
-    content,
-    deletesStoredLog: !content || (queued?.deletesStoredLog ?? false),
-    newPhotos: [...(queued?.newPhotos ?? []), ...newPhotos].filter((photo) => keptIds.includes(photo.id)),
-    removedPhotoIds: listKnownPhotoIds(stored, queued).filter((id) => !keptIds.includes(id)),
-    isCreation: !stored && (!queued || !replica.isComplete),
   };
 }
 
@@ -108,56 +99,58 @@ export async function openLogStore(userId: string, storage: AccountStorage, serv
   const lastPhotoFailures = createStore<PhotoFailure[]>([]);
   // Keeps pruning from removing a file that is staged but not yet queued.
   const runWithStagingLock = createMutex();
+  const getStoredLog = (gameId: string) => replica.getState().logsByGameId.get(gameId);
 
   function reportPhotoFailures(failures: PhotoFailure[]): void {
     if (failures.length > 0) lastPhotoFailures.setState(failures);
   }
 
-  function listQueuedPhotos(): Photo[] {
-    return [...outbox.getEntries().values()].flatMap((entry) => entry.newPhotos);
-  }
-
   const syncLogs = coalesceRuns(async () => {
     try {
-      // The pull also runs after a failed flush, so that one failing entry cannot block reads.
-      await flushOutbox({
+      const flushError = await flushOutbox({
+        ...services,
         userId,
         outbox,
         replica,
         photoFiles,
-        ownLogs: services.ownLogs,
         reportPhotoFailures,
-      }).finally(replica.pullChanges);
-      await runWithStagingLock(() => photoFiles.pruneStagedPhotos(listQueuedPhotos()));
-      syncError.setState(undefined);
+      });
+      if (!flushError || services.connectivity.isOnline()) await replica.pullChanges();
+      await runWithStagingLock(() =>
+        photoFiles.pruneStagedPhotos([...outbox.getEntries().values()].flatMap((entry) => entry.newPhotos)),
+      );
+      syncError.setState(flushError);
     } catch (error) {
       syncError.setState(error);
     }
   });
 
-  async function enqueueChanges(changes: LogChange[]): Promise<void> {
-    await outbox.updateEntries((entries) =>
-      changes.map((change) => {
-        const gameId = change.game.id;
-        return [gameId, mergeChange(change, replica.getState(), entries.get(gameId))];
-      }),
-    );
-    void syncLogs();
+  async function stageDraft({ game, content, baseContent, photoSources = [] }: LogDraft) {
+    const { photos, failures } = await photoFiles.stagePhotos(game.id, photoSources);
+    reportPhotoFailures(failures);
+    const photoIds = [...content.photoIds, ...photos.map((photo) => photo.id)];
+    return {
+      game,
+      photos,
+      edit: createLogEdit(baseContent ?? createEmptyLogContent(content.status), { ...content, photoIds }),
+    };
   }
 
   /** Resolves once the drafts are stored on the device. A photo that cannot be staged is left out. */
   function saveLogs(drafts: readonly LogDraft[]): Promise<void> {
     return runWithStagingLock(async () => {
-      const changes: LogChange[] = [];
-      for (const { game, content, photoSources = [] } of drafts) {
-        const { photos, failures } = await photoFiles.stagePhotos(game.id, photoSources);
-        const photoIds = [...content.photoIds, ...photos.map((photo) => photo.id)];
-        changes.push({ game, content: { ...content, photoIds }, newPhotos: photos });
-        reportPhotoFailures(failures);
-      }
+      const stagedDrafts: Awaited<ReturnType<typeof stageDraft>>[] = [];
+      for (const draft of drafts) stagedDrafts.push(await stageDraft(draft));
+
       const { logs: previousLogs, isComplete } = state.getState();
-      await enqueueChanges(changes);
+      await outbox.updateEntries((entries) =>
+        stagedDrafts.map(({ game, edit, photos }) => [
+          game.id,
+          appendEdit(entries.get(game.id), game, edit, photos),
+        ]),
+      );
       if (isComplete) lastSave.setState({ previousLogs, currentLogs: state.getState().logs });
+      void syncLogs();
     });
   }
 
@@ -170,11 +163,10 @@ export async function openLogStore(userId: string, storage: AccountStorage, serv
 
     /** Sends queued changes, then pulls the server's. Never rejects; see `syncError`. */
     syncLogs,
-
     saveLogs,
 
-    /** Logs each game with default content. Games that already have a log are skipped. */
-    addGames(drafts: readonly Omit<LogDraft, 'content'>[]): Promise<void> {
+    /** Logs each game with its default status. Games that already have a log are skipped. */
+    addGames(drafts: readonly Pick<LogDraft, 'game' | 'photoSources'>[]): Promise<void> {
       const newDrafts = drafts.filter(({ game }) => !state.getState().logsByGameId.has(game.id));
       return saveLogs(
         newDrafts.map((draft) => ({ ...draft, content: createDefaultLogContent(draft.game, Date.now()) })),
@@ -182,28 +174,33 @@ export async function openLogStore(userId: string, storage: AccountStorage, serv
     },
 
     async deleteLog(game: Game): Promise<void> {
-      await enqueueChanges([{ game, newPhotos: [] }]);
+      await outbox.updateEntries((entries) => [
+        [game.id, appendDeletion(entries.get(game.id), game, getStoredLog(game.id))],
+      ]);
       lastSave.setState(undefined);
+      void syncLogs();
     },
 
     /** Drops a rejected entry, which leaves the server's version of the log, if any. */
-    async discardEntry({ game, newPhotos }: OutboxEntry): Promise<void> {
-      const storedIds = replica.getState().logsByGameId.get(game.id)?.log.photoIds ?? [];
-      await photoFiles.removeUploadedPhotos(
-        newPhotos.map((photo) => photo.id).filter((id) => !storedIds.includes(id)),
+    async discardEntry(entry: OutboxEntry): Promise<void> {
+      const { game } = entry;
+      const stored = getStoredLog(game.id);
+      const unusedPhotoIds = listKnownPhotoIds(stored, entry).filter(
+        (id) => !stored?.log.photoIds.includes(id),
       );
-      await outbox.updateEntries(() => [[game.id, undefined]]);
+      await outbox.updateEntries(() => [
+        [game.id, { game, deletesStoredLog: false, newPhotos: [], unusedPhotoIds }],
+      ]);
       void syncLogs();
     },
 
     /** Removes all of the user's files from the MediaStore and from staging. Requires a connection. */
     async removeAllPhotoFiles(): Promise<void> {
       await replica.pullChanges();
-      const { logsByGameId } = replica.getState();
       const entries = outbox.getEntries();
-      const gameIds = removeDuplicates([...logsByGameId.keys(), ...entries.keys()]);
+      const gameIds = removeDuplicates([...replica.getState().logsByGameId.keys(), ...entries.keys()]);
       await photoFiles.removeUploadedPhotos(
-        gameIds.flatMap((id) => listKnownPhotoIds(logsByGameId.get(id), entries.get(id))),
+        gameIds.flatMap((id) => listKnownPhotoIds(getStoredLog(id), entries.get(id))),
       );
       await photoFiles.pruneStagedPhotos([]);
     },

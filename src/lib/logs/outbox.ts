@@ -1,27 +1,9 @@
-import type { ServiceErrorCode } from '@/api/repositories/interfaces';
-import type { Game, LogContent, Photo } from '@/entities';
-
+import type { OutboxEntry } from './outbox-entry';
 import type { AccountStorage } from '../account-storage';
 import { createMutex } from '../concurrency';
 import { createStore } from '../store';
 
 const TABLE = 'outbox';
-
-/** The unsent changes to one game's log. Later changes are merged into the same entry. */
-export interface OutboxEntry {
-  game: Game;
-  /** If true, the stored log is deleted before `content` is saved, so that its comments are removed. */
-  deletesStoredLog: boolean;
-  /** See `LogWrite.isCreation`. */
-  isCreation: boolean;
-  /** Absent for a deletion. */
-  content?: LogContent;
-  /** Staged photos that may not be in the MediaStore yet. */
-  newPhotos: Photo[];
-  removedPhotoIds: string[];
-  /** Set when the server refused the entry. It is not sent again until the user acts on it. */
-  rejection?: ServiceErrorCode;
-}
 
 export type OutboxEntries = ReadonlyMap<string, OutboxEntry>;
 export type Outbox = ReturnType<typeof createOutbox>;

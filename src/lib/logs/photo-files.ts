@@ -1,12 +1,17 @@
 import { getErrorCode, type Services } from '@/api/repositories/interfaces';
 import { createRandomId, getLogId, getPhotoStorageKey, type Photo } from '@/entities';
 
+import { runWithTimeout } from '../timeout';
+
+/** Enough for one encoded photo on a slow mobile connection. */
+const MEDIA_TIMEOUT_MS = 45_000;
+
 export interface PhotoSource {
   uri: string;
   takenAt?: number;
 }
 
-export type PhotoFailure = 'unreadable' | 'storage-full' | 'upload-failed';
+export type PhotoFailure = 'unreadable' | 'storage-full' | 'upload-failed' | 'over-limit';
 
 export interface PhotoResults {
   photos: Photo[];
@@ -53,7 +58,7 @@ export function createPhotoFiles(
         try {
           const bytes = await stagedPhotos.readFile(photo.storageKey);
           if (!bytes || !mediaStore) throw new Error(`No staged file or MediaStore for ${photo.storageKey}`);
-          await mediaStore.put(photo.storageKey, bytes);
+          await runWithTimeout(MEDIA_TIMEOUT_MS, () => mediaStore.put(photo.storageKey, bytes));
           results.photos.push(photo);
         } catch (error) {
           const code = getErrorCode(error);
@@ -65,7 +70,11 @@ export function createPhotoFiles(
     },
 
     async removeUploadedPhotos(photoIds: readonly string[]): Promise<void> {
-      for (const photoId of photoIds) await mediaStore?.remove(getPhotoStorageKey(userId, photoId));
+      for (const photoId of new Set(photoIds)) {
+        await runWithTimeout(MEDIA_TIMEOUT_MS, async () =>
+          mediaStore?.remove(getPhotoStorageKey(userId, photoId)),
+        );
+      }
     },
 
     /** Removes this user's staged files, except those of `keptPhotos`. */

@@ -33,8 +33,9 @@ export const test = base.extend({
       const page = await context.newPage();
       page.on('pageerror', (error) => consoleMessages.push(error.message));
       page.on('console', (message) => {
-        if (['error', 'warning'].includes(message.type()) && !NETWORK_MESSAGE_PATTERN.test(message.text()))
+        if (['error', 'warning'].includes(message.type()) && !NETWORK_MESSAGE_PATTERN.test(message.text())) {
           consoleMessages.push(message.text());
+        }
       });
 
       const app = { ...createAppDriver(page), setNetwork: proxy.setMode };

@@ -1,4 +1,4 @@
-import type { Accolade, Game, GameLog, LogContent, PassportCounts, Photo } from '@/entities';
+import type { Accolade, Game, GameLog, LogContent, LogEdit, PassportCounts, Photo } from '@/entities';
 
 /** Firestore's limit for the values of an `in` filter. */
 export const MAX_AUTHORS_PER_QUERY = 30;
@@ -8,20 +8,26 @@ export type TimelineCursor = Pick<GameLog, 'startAt' | 'id'>;
 
 export interface LogWrite {
   game: Game;
-  content: LogContent;
-  /** True if the device knew of no log for the game. A stored log is then merged, not replaced. */
-  isCreation: boolean;
-  /** The metadata of photos in `content.photoIds` that may not be stored yet. */
+  edit: LogEdit;
+  /** The metadata of `edit.addedPhotoIds`. */
   newPhotos: readonly Photo[];
 }
 
 /** The signed-in user's logs. Both writes are idempotent. */
 export interface OwnLogRepository {
-  saveLog(userId: string, write: LogWrite): Promise<void>;
-  deleteLog(userId: string, gameId: string): Promise<void>;
+  /** Applies the edit to the stored log, if any, and resolves to the resulting content. */
+  saveLog(userId: string, write: LogWrite): Promise<LogContent>;
+  /** Resolves to the photo ids of the deleted log. */
+  deleteLog(userId: string, gameId: string): Promise<string[]>;
   /** Returns logs in ascending `updatedAt` order, starting after `cursor`. */
   listChangedLogs(userId: string, cursor: ChangeCursor | undefined, pageSize: number): Promise<GameLog[]>;
   countLogs(userId: string): Promise<number>;
+}
+
+export interface SharedCounts {
+  /** Excludes manual games, which only their creator can read. */
+  counts: PassportCounts;
+  privateGameCount: number;
 }
 
 /** Other users' logs and passports. A read rejects with `denied` if privacy forbids it. */
@@ -38,6 +44,6 @@ export interface SharedLogRepository {
   listTaggedLogs(userId: string, cursor: TimelineCursor | undefined, pageSize: number): Promise<GameLog[]>;
   getHiddenTagLogIds(userId: string): Promise<string[]>;
   hideTag(userId: string, logId: string): Promise<void>;
-  getPassportCounts(userId: string): Promise<PassportCounts>;
+  getPassportCounts(userId: string): Promise<SharedCounts>;
   listAccolades(userId: string): Promise<Accolade[]>;
 }

@@ -21,7 +21,7 @@ export function CredentialsForm({ fixedEmail, submitLabel, onSignedIn }: Credent
   if (form.step === 'code') {
     return (
       <View className="gap-3">
-        <Text aria-live="polite">
+        <Text>
           We sent {form.isCodeResent ? 'a new' : 'a'} code to{' '}
           <Text variant="emphasis">{form.values.email.trim()}</Text>. It works for {SIGN_IN_CODE_TTL_MINUTES}{' '}
           minutes.

@@ -22,7 +22,8 @@ export function CommentBox({ draft, onPosted }: { draft: CommentDraft; onPosted(
           placeholder="Add a comment"
           value={value}
           onChangeText={onChangeText}
-          className={`flex-1 ${value === '' ? 'h-11' : 'max-h-28'}`}
+          numberOfLines={value === '' ? 1 : undefined}
+          className="max-h-28 flex-1"
         />
         <Button
           label="Post"

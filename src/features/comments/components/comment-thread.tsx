@@ -36,8 +36,9 @@ function CommentRow({
         message: "This can't be undone.",
         confirmLabel: 'Delete',
       })
-    )
+    ) {
       deletion.mutate(comment);
+    }
   }
 
   return (

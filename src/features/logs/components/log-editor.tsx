@@ -60,7 +60,9 @@ export function LogEditor({ editor, children, onSaved }: LogEditorProps) {
           label="Note"
           placeholder="What do you want to remember?"
           multiline
-          className="h-28"
+          // On iOS, the parent scrolls a multiline input above the keyboard only if the input itself cannot scroll.
+          scrollEnabled={false}
+          className="min-h-28"
           limit={MAX_NOTE_LENGTH}
           {...logForm.bindField('note')}
         />

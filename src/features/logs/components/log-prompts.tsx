@@ -57,11 +57,11 @@ function LogPrompt({ gameId, onEditLog }: { gameId: string; onEditLog(gameId: st
   if (rejected?.rejection && rejected.rejection !== 'game-started') {
     return (
       <PromptCard
-        title={rejected.content ? "This log didn't save" : "This log wasn't deleted"}
+        title={rejected.edit ? "This log didn't save" : "This log wasn't deleted"}
         game={rejected.game}
         message={ERROR_MESSAGES[rejected.rejection]}
       >
-        {rejected.content ? (
+        {rejected.edit ? (
           <Button label="Fix" onPress={() => onEditLog(gameId)} className="flex-1" />
         ) : (
           <Button label="Try again" onPress={() => actions.deleteLog(rejected.game)} className="flex-1" />
@@ -77,7 +77,7 @@ function LogPrompt({ gameId, onEditLog }: { gameId: string; onEditLog(gameId: st
   }
 
   const game = (rejected ?? logged)?.game;
-  const content = rejected?.content ?? logged?.log;
+  const content = rejected?.edit?.content ?? logged?.log;
   if (!game || !content) return null;
   return (
     <PromptCard title="Did you go?" game={game}>

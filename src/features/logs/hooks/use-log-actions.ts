@@ -1,7 +1,7 @@
 import { useFeedback } from '@/context/feedback-context';
 import { useSession } from '@/context/session-context';
 import { toLogContent, type Game, type LogContent } from '@/entities';
-import type { OutboxEntry } from '@/lib/logs/outbox';
+import type { OutboxEntry } from '@/lib/logs/outbox-entry';
 
 /** Single-tap changes to the user's logs. Each shows its own error. */
 export function useLogActions() {
@@ -17,7 +17,7 @@ export function useLogActions() {
 
     confirmAttendance: (game: Game, content: LogContent) =>
       logStore
-        .saveLogs([{ game, content: { ...toLogContent(content), status: 'attended' } }])
+        .saveLogs([{ game, baseContent: content, content: { ...toLogContent(content), status: 'attended' } }])
         .catch(showError),
 
     async denyAttendance(game: Game, { note, seat, photoIds }: LogContent): Promise<void> {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useCatalogue } from '@/context/catalogue-context';
 import { useSession } from '@/context/session-context';
 import {
+  applyLogEdit,
   createDefaultLogContent,
   createEmptyLogContent,
   createLogContentSchema,
@@ -58,7 +59,9 @@ export function useLogEditor(game: Game | undefined, manualDefaults: ManualGameD
   const [gameId] = useState(() => game?.id ?? createManualGameId(userId));
   const [existingContent] = useState(() => {
     const { rejectedByGameId, logsByGameId } = logStore.state.getState();
-    return rejectedByGameId.get(gameId)?.content ?? logsByGameId.get(gameId)?.log;
+    const storedLog = logsByGameId.get(gameId)?.log;
+    const rejectedEdit = rejectedByGameId.get(gameId)?.edit;
+    return rejectedEdit ? applyLogEdit(storedLog, rejectedEdit) : storedLog;
   });
 
   const gameForm = useForm(() =>
@@ -81,7 +84,12 @@ export function useLogEditor(game: Game | undefined, manualDefaults: ManualGameD
     const submitLog = (validGame: Game) =>
       logForm.submitForm(createLogContentSchema(validGame, now), async (content) => {
         await logStore.saveLogs([
-          { game: validGame, content, photoSources: logForm.values.newPhotoUris.map((uri) => ({ uri })) },
+          {
+            game: validGame,
+            content,
+            baseContent: existingContent,
+            photoSources: logForm.values.newPhotoUris.map((uri) => ({ uri })),
+          },
         ]);
         onSaved(getLogId(userId, gameId));
       });
@@ -89,7 +97,14 @@ export function useLogEditor(game: Game | undefined, manualDefaults: ManualGameD
 
     const defaultTimeZone = manualGame?.timeZone ?? getDeviceTimeZone();
     return gameForm.submitForm(
-      createManualGameSchema({ gameId, ownerId: userId, reference, defaultTimeZone, now }),
+      createManualGameSchema({
+        gameId,
+        ownerId: userId,
+        reference,
+        defaultTimeZone,
+        now,
+        isUpcoming: logForm.values.status === 'going',
+      }),
       submitLog,
     );
   }

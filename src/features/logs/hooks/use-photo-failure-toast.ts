@@ -11,6 +11,7 @@ const FAILURE_REASONS: Record<PhotoFailure, string> = {
   unreadable: "a file couldn't be read",
   'storage-full': 'photo storage is full',
   'upload-failed': 'an upload was refused',
+  'over-limit': 'the log is full',
 };
 
 /** Tells the user whenever a log was saved without some of its photos. */

@@ -30,8 +30,9 @@ export function usePhotoPicker(): ((maxCount: number) => Promise<string[]>) | un
     try {
       const uris = await images.pickImages(maxCount);
       // Some pickers ignore the selection limit.
-      if (uris.length > maxCount)
+      if (uris.length > maxCount) {
         showToast({ message: `A log holds up to ${MAX_PHOTO_COUNT} photos, so we left the rest out.` });
+      }
       return uris.slice(0, maxCount);
     } catch {
       showToast({ message: "We couldn't open that photo. Try another." });

@@ -43,16 +43,18 @@ function StampAnimation({ order, children }: { order: number; children: ReactNod
 function formatHeadline({ games, venues }: PassportDifference, passport: Passport): string {
   const [firstGame] = games;
   if (!firstGame) return 'New accolade';
-  if (games.length > 1)
+  if (games.length > 1) {
     return joinWithDots(
       `${formatCount(games.length, 'game')} added`,
       venues.length > 0 && formatCount(venues.length, 'new venue'),
     );
+  }
 
   const title = `Game ${formatNumber(firstGame.ordinal)}`;
   const isAtSameVenue = ({ venue }: { venue: { id: string } }) => venue.id === firstGame.venue.id;
-  if (venues.length === 0)
+  if (venues.length === 0) {
     return joinWithDots(title, `${passport.games.filter(isAtSameVenue).length} visits here`);
+  }
   const page = passport.stampBook.pages.find(
     ({ league, stamps }) => league.id === firstGame.league.id && stamps.some(isAtSameVenue),
   );

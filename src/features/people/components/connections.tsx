@@ -41,11 +41,12 @@ function FollowerActions({ user, isRequest }: { user: User; isRequest: boolean }
     const message = `${user.displayName} will stop following you. They won't be notified.`;
     if (
       await requestConfirmation({ title: 'Remove this follower?', message, confirmLabel: 'Remove follower' })
-    )
+    ) {
       decision.mutate('remove');
+    }
   }
 
-  if (!isRequest)
+  if (!isRequest) {
     return (
       <Button
         variant="link"
@@ -55,6 +56,7 @@ function FollowerActions({ user, isRequest }: { user: User; isRequest: boolean }
         onPress={confirmRemoval}
       />
     );
+  }
   return (
     <>
       <Button

@@ -35,14 +35,14 @@ export function useVisibleProfile(userId: string) {
     queryKey: [FOLLOW_DEPENDENT_KEY, 'profile', userId],
     staleTime: 0,
     queryFn: async () => {
-      const [user, counts] = await Promise.all([
+      const [user, shared] = await Promise.all([
         profiles.getUser(userId),
         sharedLogs.getPassportCounts(userId).catch((error: unknown) => {
           if (getErrorCode(error) === 'denied') return null;
           throw error;
         }),
       ]);
-      return user && { user, counts };
+      return user && { user, counts: shared?.counts ?? null };
     },
   });
 }

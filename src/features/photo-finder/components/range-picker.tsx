@@ -16,8 +16,9 @@ export interface RangeSelection {
 }
 
 export function createRangeSelection(preset: RangeSelection['preset'], today: LocalDate): RangeSelection {
-  if (typeof preset === 'number')
+  if (typeof preset === 'number') {
     return { preset, firstDate: `${preset}-01-01`, lastDate: `${preset}-12-31` };
+  }
   return {
     preset,
     firstDate: preset === 'all' ? '1970-01-02' : addDays(today, -DAYS_PER_YEAR),

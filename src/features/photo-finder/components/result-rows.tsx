@@ -98,8 +98,9 @@ export function useResultRows(
   );
 
   const rows: ReactElement[] = [];
-  if (atVenueGroups.length > 0)
+  if (atVenueGroups.length > 0) {
     rows.push(<SectionHeading key=":at-venue" title="At the venue" />, ...atVenueGroups.map(renderGroup));
+  }
   if (isScanning) return rows;
 
   if (nearbySuggestions.length > 0) rows.push(<SectionHeading key=":nearby" title="Nearby" />);
@@ -123,8 +124,9 @@ export function useResultRows(
         {...getDisclosureProps(venueId)}
       />,
     );
-    if (expandedIds.includes(venueId))
+    if (expandedIds.includes(venueId)) {
       rows.push(...venueSuggestions.map((suggestion) => renderGroup([suggestion])));
+    }
   }
 
   if (dismissedGames.length > 0) {

@@ -16,7 +16,9 @@ export function usePhotoAccess() {
   });
   const request = useMutation({
     mutationFn: () => cameraRoll.requestAccess(),
-    onSuccess: (result) => queryClient.setQueryData(PHOTO_ACCESS_KEY, result),
+    // Android can ask again after a refusal, but the user has just refused.
+    onSuccess: (result) =>
+      queryClient.setQueryData(PHOTO_ACCESS_KEY, result === 'undetermined' ? 'denied' : result),
   });
   const settings = useMutation({
     mutationFn: () => cameraRoll.openSettings(),

@@ -89,9 +89,9 @@ export async function scanCameraRoll(options: ScanOptions): Promise<ScanProgress
 
   function processPhoto({ id, takenAt }: RollPhoto, location: Coordinates | null): void {
     counts.scannedCount++;
-    if (location && hasCoordinates(location))
+    if (location && hasCoordinates(location)) {
       matcher.addPhoto({ id, takenAt, lat: location.lat, lng: location.lng });
-    else counts.withoutLocationCount++;
+    } else counts.withoutLocationCount++;
   }
 
   /** Lists the roll, processes cache hits, and returns the remaining photos. */

@@ -12,8 +12,9 @@ const MEDIA_LOCATION_API_LEVEL = 29;
 
 /** Importing the package throws without its native module, and Metro reports that as a fatal error. */
 function loadMediaLibrary(): MediaLibrary {
-  if (!requireOptionalNativeModule('ExpoMediaLibraryNext'))
+  if (!requireOptionalNativeModule('ExpoMediaLibraryNext')) {
     throw new Error('expo-media-library is not in this build');
+  }
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- a static import would run before the check
   return require('expo-media-library') as MediaLibrary;
 }
@@ -34,7 +35,7 @@ async function resolveAccess(
     // Expo Go on Android includes the module but throws on its permission calls.
     return 'unavailable';
   }
-  if (!response.granted) return response.status === 'undetermined' ? 'undetermined' : 'denied';
+  if (!response.granted) return response.canAskAgain ? 'undetermined' : 'denied';
   if (!(await hasLocationAccess())) return 'denied';
   return response.accessPrivileges === 'limited' ? 'limited' : 'granted';
 }
@@ -46,7 +47,12 @@ export function createDeviceCameraRoll(): CameraRoll {
     selectMorePhotos: async () => loadMediaLibrary().presentPermissionsPicker(['photo']),
     openSettings,
     observeChanges(listener) {
-      const subscription = loadMediaLibrary().addListener(listener);
+      const subscription = loadMediaLibrary().addListener(
+        ({ hasIncrementalChanges, insertedAssets, deletedAssets }) => {
+          // iOS also reports edits to existing photos, which do not change the accessible set.
+          if (!hasIncrementalChanges || insertedAssets?.length || deletedAssets?.length) listener();
+        },
+      );
       return () => subscription.remove();
     },
     async listPhotos({ from, to }) {
@@ -65,8 +71,9 @@ export function createDeviceCameraRoll(): CameraRoll {
       // `getInfo`, `getUri` and `getExif` download iCloud originals. `getLocation` does not.
       const location = await new Asset(photoId).getLocation();
       if (location) return { lat: location.latitude, lng: location.longitude };
-      if (!(await hasLocationAccess()))
+      if (!(await hasLocationAccess())) {
         throw new ServiceError('denied', 'ACCESS_MEDIA_LOCATION is not granted');
+      }
       return null;
     },
     // An asset id is a ph:// or content:// URI, which expo-image and expo-image-manipulator both load.

@@ -7,6 +7,13 @@ import type { EncodedImage, ImageTools } from '../../interfaces';
 
 const JPEG_QUALITY = 0.8;
 
+/** Access to the files that the picker and the manipulator leave in the cache directory. */
+export interface TemporaryFiles {
+  readFile(uri: string): Promise<Uint8Array>;
+  /** Ignores a URI that is not a temporary file, such as a camera-roll asset. */
+  removeFile(uri: string): void;
+}
+
 async function pickImages(maxCount: number): Promise<string[]> {
   const result = await launchImageLibraryAsync({
     mediaTypes: ['images'],
@@ -17,7 +24,7 @@ async function pickImages(maxCount: number): Promise<string[]> {
 }
 
 /** Re-encoding is what removes the EXIF location, so an image that needs no resize is encoded too. */
-async function encodeImage(uri: string): Promise<EncodedImage> {
+async function encodeImage(uri: string, files: TemporaryFiles): Promise<EncodedImage> {
   const context = ImageManipulator.manipulate(uri);
   let original: ImageRef | undefined;
   let resized: ImageRef | undefined;
@@ -25,13 +32,12 @@ async function encodeImage(uri: string): Promise<EncodedImage> {
     original = await context.renderAsync();
     const resizeTarget = getResizeTarget(original.width, original.height);
     resized = resizeTarget && (await context.resize(resizeTarget).renderAsync());
-    const { base64, width, height } = await (resized ?? original).saveAsync({
-      format: SaveFormat.JPEG,
-      compress: JPEG_QUALITY,
-      base64: true,
-    });
-    if (!base64) throw new Error('saveAsync returned no base64 data');
-    return { bytes: Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)), width, height };
+    const saved = await (resized ?? original).saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const bytes = await files.readFile(saved.uri);
+    files.removeFile(saved.uri);
+    // The picker's copy still contains the EXIF location.
+    files.removeFile(uri);
+    return { bytes, width: saved.width, height: saved.height };
   } finally {
     resized?.release();
     original?.release();
@@ -39,4 +45,6 @@ async function encodeImage(uri: string): Promise<EncodedImage> {
   }
 }
 
-export const imageTools: ImageTools = { pickImages, encodeImage };
+export function createImageTools(files: TemporaryFiles): ImageTools {
+  return { pickImages, encodeImage: (uri) => encodeImage(uri, files) };
+}

@@ -1,11 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 
 import { createDeviceCameraRoll } from './camera-roll';
 import { createDeviceFileStore } from './file-store';
-import { imageTools } from './image-tools';
+import { createImageTools, type TemporaryFiles } from './image-tools';
 import type { DeviceServices } from '../../interfaces';
+
+const cacheFiles: TemporaryFiles = {
+  readFile: (uri) => new File(uri).bytes(),
+  removeFile(uri) {
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+  },
+};
 
 export function createAuthPersistence(): Persistence {
   return getReactNativePersistence(AsyncStorage);
@@ -18,6 +25,6 @@ export function createDeviceServices(): DeviceServices {
     // Neither iOS nor Android backs up the cache directory.
     scanCache: createDeviceFileStore(new Directory(Paths.cache, 'scan-cache')),
     cameraRoll: createDeviceCameraRoll(),
-    images: imageTools,
+    images: createImageTools(cacheFiles),
   };
 }

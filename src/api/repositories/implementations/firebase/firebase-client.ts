@@ -14,6 +14,7 @@ import {
 import { httpsCallable, type Functions } from 'firebase/functions';
 
 import { splitIntoChunks } from '@/entities';
+import { runWithTimeout } from '@/lib/timeout';
 
 import { createConnectivityMonitor } from './connectivity-monitor';
 import { ServiceError } from '../../interfaces';
@@ -52,23 +53,14 @@ export function createFirebaseClient({ auth, db, functions }: FirebaseSdk) {
     operation: (signal: AbortSignal) => Promise<Result>,
     { timeoutMs = REQUEST_TIMEOUT_MS, errorCodes }: RequestOptions = {},
   ): Promise<Result> {
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
-    const timeout = new Promise<never>((_, reject) => {
-      controller.signal.addEventListener('abort', () =>
-        reject(new ServiceError('offline', `Request timed out after ${timeoutMs} ms`)),
-      );
-    });
     try {
-      const result = await Promise.race([operation(controller.signal), timeout]);
+      const result = await runWithTimeout(timeoutMs, operation);
       connectivity.reportStatus(true);
       return result;
     } catch (cause) {
       const error = toServiceError(cause, errorCodes);
       if (error.code !== 'unknown') connectivity.reportStatus(error.code !== 'offline');
       throw error;
-    } finally {
-      clearTimeout(timer);
     }
   }
 

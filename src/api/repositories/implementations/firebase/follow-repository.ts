@@ -31,16 +31,18 @@ export function createFollowRepository({
         if (follow.exists()) return;
         const status = getInitialFollowStatus(followee.get('privacy') as Privacy);
         transaction.set(followRef, { followerId, followeeId, status, createdAt: serverTimestamp() });
-        if (status === 'accepted')
+        if (status === 'accepted') {
           transaction.update(doc(db, 'following', followerId), { ids: arrayUnion(followeeId) });
+        }
       }),
     unfollowUser: (followerId, followeeId) =>
       commitTransaction(async (transaction) => {
         const follow = await transaction.get(doc(db, 'follows', getFollowId(followerId, followeeId)));
         if (!follow.exists()) return;
         transaction.delete(follow.ref);
-        if (follow.get('status') === 'accepted')
+        if (follow.get('status') === 'accepted') {
           transaction.update(doc(db, 'following', followerId), { ids: arrayRemove(followeeId) });
+        }
       }),
     updateFollower: (followerId, action) => callFunction('updateFollower', { followerId, action }),
   };

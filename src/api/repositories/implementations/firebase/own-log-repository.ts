@@ -6,13 +6,12 @@ import {
   type Transaction,
 } from 'firebase/firestore';
 
-import { getLogId, getStatusError, mergeLogContent, toLogContent, type Game } from '@/entities';
+import { applyLogEdit, getLogId, getStatusError, type Game, type LogContent } from '@/entities';
 
 import type { FirebaseClient } from './firebase-client';
 import { buildChangedLogsQuery, buildOwnLogsQuery } from './queries';
 import { retryOnConflict } from './retry-on-conflict';
 import { getErrorCode, ServiceError, type LogWrite, type OwnLogRepository } from '../../interfaces';
-import { toEntity } from '../../mappers/documents';
 
 /** The rules can verify this many new tags in one write. */
 const MAX_NEW_TAGS_PER_WRITE = 5;
@@ -59,15 +58,13 @@ export function createOwnLogRepository({
     }
   }
 
-  /** Writes the log with up to `MAX_NEW_TAGS_PER_WRITE` new tags. Returns the count of all new tags. */
-  async function writeLog(transaction: Transaction, userId: string, write: LogWrite): Promise<number> {
-    const { game, newPhotos } = write;
+  /** Writes the log with up to `MAX_NEW_TAGS_PER_WRITE` new tags. `newTagCount` includes the deferred ones. */
+  async function writeLog(transaction: Transaction, userId: string, { game, edit, newPhotos }: LogWrite) {
     const [stored, startAt] = await Promise.all([
       transaction.get(doc(db, 'gameLogs', getLogId(userId, game.id))),
       readStartAt(transaction, game),
     ]);
-    const content =
-      write.isCreation && stored.exists() ? mergeLogContent(toEntity(stored), write.content) : write.content;
+    const content = applyLogEdit(stored.data() as LogContent | undefined, edit);
     if (getStatusError(content.status, { startAt }, Date.now())) {
       const code = content.status === 'going' ? 'game-started' : 'game-not-started';
       throw new ServiceError(code, `Status "${content.status}" is not allowed for startAt ${startAt}`);
@@ -76,7 +73,7 @@ export function createOwnLogRepository({
     const newTagIds = content.taggedUserIds.filter((id) => !getIdList(stored, 'taggedUserIds').includes(id));
     const deferredTagIds = newTagIds.slice(MAX_NEW_TAGS_PER_WRITE);
     transaction.set(stored.ref, {
-      ...toLogContent(content),
+      ...content,
       taggedUserIds: content.taggedUserIds.filter((id) => !deferredTagIds.includes(id)),
       userId,
       gameId: game.id,
@@ -92,18 +89,22 @@ export function createOwnLogRepository({
       if (isAdded) setEntity(transaction, 'photos', photo);
     }
     deletePhotos(transaction, stored, content.photoIds);
-    return newTagIds.length;
+    return { content, newTagCount: newTagIds.length };
   }
 
   return {
     async saveLog(userId, write) {
       let newTagCount = 0;
       try {
-        do {
-          await commitAsUser(userId, async (transaction) => {
-            newTagCount = await writeLog(transaction, userId, write);
+        for (;;) {
+          const { content } = await commitAsUser(userId, async (transaction) => {
+            const result = await writeLog(transaction, userId, write);
+            // Recorded before the commit, so that a denial can be attributed to the tags.
+            newTagCount = result.newTagCount;
+            return result;
           });
-        } while (newTagCount > MAX_NEW_TAGS_PER_WRITE);
+          if (newTagCount <= MAX_NEW_TAGS_PER_WRITE) return content;
+        }
       } catch (error) {
         if (getErrorCode(error) !== 'denied' || newTagCount === 0) throw error;
         throw new ServiceError('tag-denied', `A new tag on game ${write.game.id} was denied`, error);
@@ -115,6 +116,7 @@ export function createOwnLogRepository({
         transaction.delete(stored.ref);
         deletePhotos(transaction, stored, []);
         if (stored.get('source') === 'manual') transaction.delete(doc(db, 'games', gameId));
+        return getIdList(stored, 'photoIds');
       }),
     listChangedLogs: (userId, cursor, pageSize) =>
       runQuery(buildChangedLogsQuery(db, userId, cursor, pageSize)),

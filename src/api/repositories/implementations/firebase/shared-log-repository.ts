@@ -1,11 +1,13 @@
 import { arrayUnion, doc } from 'firebase/firestore';
 
-import { parseLogId, splitIntoChunks, type GameLog } from '@/entities';
+import { parseLogId, splitIntoChunks, type GameLog, type PassportCounts } from '@/entities';
 
 import type { FirebaseClient } from './firebase-client';
 import { buildAccoladesQuery, buildGameLogsQuery, buildTaggedLogsQuery, buildTimelineQuery } from './queries';
 import { getErrorCode, MAX_AUTHORS_PER_QUERY, type SharedLogRepository } from '../../interfaces';
 import { toEntity } from '../../mappers/documents';
+
+const EMPTY_COUNTS: PassportCounts = { games: 0, venues: 0, cities: 0, teams: 0, players: 0 };
 
 export function createSharedLogRepository({
   db,
@@ -47,7 +49,11 @@ export function createSharedLogRepository({
       }),
     async getPassportCounts(userId) {
       const snapshot = await readDocument('passports', userId);
-      return { games: 0, venues: 0, cities: 0, teams: 0, players: 0, ...snapshot.data() };
+      const { games = 0, sharedCounts: counts = EMPTY_COUNTS } = (snapshot.data() ?? {}) as {
+        games?: number;
+        sharedCounts?: PassportCounts;
+      };
+      return { counts, privateGameCount: games - counts.games };
     },
     listAccolades: (userId) => runQuery(buildAccoladesQuery(db, userId)),
   };

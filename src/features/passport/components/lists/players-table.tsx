@@ -139,6 +139,8 @@ export function PlayersTable({ passport, links }: { passport: Passport; links: P
         // Remounting scrolls to the top and renders one screenful, instead of every mounted row.
         key={`${leagueId} ${sort.key} ${sort.isAscending}`}
         data={rows}
+        initialNumToRender={10}
+        windowSize={4}
         keyExtractor={(player) => player.playerId}
         renderItem={({ item }) => (
           <PlayerRow
