@@ -110,7 +110,7 @@ export function listGameSides({ game, league, homeTeam, awayTeam }: GameDetails)
 /** For example "Dallas Mavericks 88 at Boston Celtics 106" or "Arsenal v Chelsea". */
 export function formatMatchup(details: GameDetails): string {
   return listGameSides(details)
-    .map(({ team, score }) => (score === undefined ? team.name : `${team.name} ${score}`))
+    .map(({ team, score }) => (score === undefined ? team.name : `${team.name}\u00a0${score}`))
     .join(isHomeListedFirst(details.league.sport) ? ' v ' : ' at ');
 }
 

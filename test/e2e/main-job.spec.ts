@@ -34,7 +34,8 @@ test('a new account signs up with an e-mailed code and starts with an empty pass
 
   await app.expectText('Follow fans to see their games');
   await app.openTab('Passport');
-  await app.expectButtons(...ZERO_COUNTS, 'Boston Celtics Not seen yet', 'Log your first game');
+  await app.expectButtons(...ZERO_COUNTS, 'Log your first game');
+  await app.expectText('Still to see: Boston Celtics');
 });
 
 test('logging a past game fills the passport and earns the first-game accolade', async ({ openApp }) => {

@@ -79,7 +79,7 @@ for (const { count, rows, row, expectedText } of DRILL_DOWNS) {
     await expect(app.getByRole('button', rows)).toHaveCount(parseInt(count, 10));
     await app.pressButton(row);
     await app.expectText(expectedText);
-    await app.pressButton(/^3 Dallas Mavericks 88 at Boston Celtics 106/);
+    await app.pressButton(/^#3 Dallas Mavericks/);
     await app.expectText('Game log');
   });
 }
@@ -88,9 +88,9 @@ test('games are numbered in date order', async ({ openApp }) => {
   const app = await openTravelledPassport(openApp);
   await app.pressButton('3 games');
   await expect(app.getByRole('button', / at /)).toHaveText([
-    /^3.*17 Jun 2024/,
-    /^2.*5 Nov 2023/,
-    /^1.*1 May 2023/,
+    /^#3.*17 Jun 2024/,
+    /^#2.*5 Nov 2023/,
+    /^#1.*1 May 2023/,
   ]);
 });
 

@@ -84,10 +84,13 @@ test('a scan and an Add send nothing from any photo', async ({ openApp }) => {
 test('"Add with photos" attaches only the selected ones', async ({ openApp }) => {
   const user = await createTestUser();
   const app = await openApp(user);
-  await scanAllTime(app, [createGamePhoto('a.jpg'), createGamePhoto('b.jpg')]);
+  await scanAllTime(
+    app,
+    Array.from({ length: 24 }, (_, index) => createGamePhoto(`${index}.jpg`)),
+  );
   await app.pressButton('Add with photos');
-  await expect(app.page.getByRole('checkbox', { checked: false })).toHaveCount(2);
-  await app.toggleCheckbox('Photo 2');
+  await expect(app.page.getByRole('checkbox', { checked: false })).toHaveCount(24);
+  await app.toggleCheckbox('Photo 24');
   await app.pressButton('Add with 1 photo');
   await expect.poll(() => listUserDocuments('photos', user.id)).toHaveLength(1);
 });

@@ -5,7 +5,7 @@ import { scanCameraRoll } from '@/features/photo-finder/scan/scan-camera-roll';
 import { createMemoryFileStore } from './device';
 import { buildGame, REFERENCE } from '../support/builders';
 
-export const ALL_TIME = { from: 1, to: Date.UTC(2030, 0) };
+const ALL_TIME = { from: 1, to: Date.UTC(2030, 0) };
 
 /** A photo whose `location` is an Error rejects with it. */
 export function createFakeCameraRoll(photos) {
@@ -23,7 +23,7 @@ export function createFakeCameraRoll(photos) {
   return roll;
 }
 
-export function createScheduleSource(games) {
+function createScheduleSource(games) {
   return {
     getVenueSchedule: async (venueId, year) =>
       games.filter((game) => game.venueId === venueId && getYear(game.localDate) === year),

@@ -155,7 +155,7 @@ export function buildUpdate(path, fields) {
 }
 
 /** Commits `dataByPath` atomically. Null deletes a document. */
-export function commitWrites(db, dataByPath) {
+function commitWrites(db, dataByPath) {
   const batch = writeBatch(db);
   for (const [path, data] of Object.entries(dataByPath)) {
     if (data) batch.set(doc(db, path), data);

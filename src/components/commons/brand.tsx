@@ -11,11 +11,13 @@ export const INDEPENDENCE_STATEMENT =
 export function BrandMark({ size }: { size: number }) {
   const { gold } = useThemeColors();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100" fill="none" stroke={gold}>
-      <Circle cx={50} cy={50} r={47} strokeWidth={4} />
-      <Circle cx={50} cy={50} r={38.2} strokeWidth={3} strokeLinecap="round" strokeDasharray="0.01 7.99" />
-      <Path d="M63.5 34A21 21 0 1 0 71 51H51" strokeWidth={9} strokeLinejoin="round" />
-    </Svg>
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 100 100" fill="none" stroke={gold}>
+        <Circle cx={50} cy={50} r={47} strokeWidth={4} />
+        <Circle cx={50} cy={50} r={38.2} strokeWidth={3} strokeLinecap="round" strokeDasharray="0.01 7.99" />
+        <Path d="M63.5 34A21 21 0 1 0 71 51H51" strokeWidth={9} strokeLinejoin="round" />
+      </Svg>
+    </View>
   );
 }
 

@@ -16,6 +16,7 @@ export function UserRow({
 }) {
   return (
     <LinkRow
+      isCompact
       leading={<Avatar user={user} />}
       title={user.displayName}
       subtitle={`@${user.handle}`}

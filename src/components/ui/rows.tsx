@@ -14,17 +14,23 @@ interface RowContentProps {
   tone?: Tone;
   leading?: ReactNode;
   value?: string;
+  /** Limits the title to two lines and the subtitle to one. */
+  isCompact?: boolean;
 }
 
-function RowContent({ title, subtitle, tone, leading, value }: RowContentProps) {
+function RowContent({ title, subtitle, tone, leading, value, isCompact }: RowContentProps) {
   return (
     <>
       {leading}
       <View className="flex-1">
-        <Text variant="emphasis" tone={tone}>
+        <Text variant="emphasis" tone={tone} numberOfLines={isCompact ? 2 : undefined}>
           {title}
         </Text>
-        {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+        {Boolean(subtitle) && (
+          <Text variant="caption" numberOfLines={isCompact ? 1 : undefined}>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {value !== undefined && <Text variant="label">{value}</Text>}
     </>

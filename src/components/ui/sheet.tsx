@@ -43,7 +43,7 @@ export function Sheet({ title, onClose, isFullHeight, children }: SheetProps) {
             className="absolute inset-0"
           />
           <View
-            className={`w-full max-w-xl shrink self-center rounded-t-2xl bg-background ${isFullHeight ? 'grow' : ''}`}
+            className={`w-full max-w-xl shrink self-center rounded-t-2xl border-t border-line bg-background ${isFullHeight ? 'grow' : ''}`}
             style={{ paddingBottom: insets.bottom }}
           >
             <View className="pl-4 pr-1 pt-2">

@@ -70,7 +70,7 @@ export function SearchField({ label, ...props }: SearchFieldProps) {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_SEARCH_LENGTH}
-        className="pl-10 pr-11"
+        className={props.value === '' ? 'pl-10' : 'pl-10 pr-11'}
         {...props}
       />
       <View className="pointer-events-none absolute left-3">

@@ -40,7 +40,7 @@ export function Text({ variant = 'body', tone, className = '', ...props }: TextP
   return (
     <NativeText
       maxFontSizeMultiplier={style.maxScale}
-      className={`${style.className} ${TONE_CLASSES[tone ?? style.tone]} ${className}`}
+      className={`min-w-0 ${style.className} ${TONE_CLASSES[tone ?? style.tone]} ${className}`}
       {...props}
     />
   );

@@ -3,7 +3,7 @@ import { countUnvisitedVenues, type StampBook, type StampPage } from './stamp-bo
 import { findMaximum } from '../common/collections';
 import type { GameSource } from '../game/game';
 
-export const MILESTONES = [1, 10, 25, 50, 100];
+const MILESTONES = [1, 10, 25, 50, 100];
 
 export type AccoladeType = 'milestone' | 'venue' | 'league' | 'special';
 

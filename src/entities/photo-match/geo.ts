@@ -14,7 +14,7 @@ export interface VenueDistance {
   distanceMeters: number;
 }
 
-export const MATCH_RADIUS_METERS = 1500;
+const MATCH_RADIUS_METERS = 1500;
 const EARTH_RADIUS_METERS = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Must exceed `MATCH_RADIUS_METERS`, which is 0.0135 degrees of latitude. */

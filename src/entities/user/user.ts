@@ -9,7 +9,7 @@ export const MAX_FAVORITE_TEAM_COUNT = 10;
 const MAX_SEARCH_TOKEN_LENGTH = 20;
 const MAX_INDEXED_WORD_COUNT = 5;
 
-export function normalizeHandle(text: string): string {
+function normalizeHandle(text: string): string {
   return text.trim().replace(/^@/, '').toLowerCase();
 }
 

@@ -12,8 +12,6 @@ import { createStore, type ReadonlyStore } from '../store';
 const CACHE_NAME = 'box-scores';
 const MAX_BATCH_SIZE = 250;
 
-export type BoxScoreStore = Awaited<ReturnType<typeof openBoxScoreStore>>;
-
 export function needsBoxScore(log: GameLog): boolean {
   return log.status === 'attended' && log.source === 'provider';
 }

@@ -81,8 +81,6 @@ function mergeState(userId: string, replica: ReplicaState, entries: OutboxEntrie
   };
 }
 
-export type LogStore = Awaited<ReturnType<typeof openLogStore>>;
-
 /** Loads the signed-in user's logs from the device. Every change goes through the outbox, online or not. */
 export async function openLogStore(userId: string, storage: AccountStorage, services: LogServices) {
   const outbox = createOutbox(storage);

@@ -111,7 +111,7 @@ export function SeasonChecklist({ subject, selection, onSaved, onEnterManually }
 
   return (
     <>
-      <View className="px-4">
+      <View className="px-4 pt-2">
         <ChipGroup
           label="Year"
           options={years.map((value) => ({ value, label: String(value) }))}
@@ -125,9 +125,7 @@ export function SeasonChecklist({ subject, selection, onSaved, onEnterManually }
       <AsyncContent result={schedule}>{renderGames}</AsyncContent>
       <Footer>
         <Button
-          label={
-            selectedCount > 0 ? `Save ${formatCount(selectedCount, 'game')}` : 'Tick the games you went to'
-          }
+          label={selectedCount > 0 ? `Save ${formatCount(selectedCount, 'game')}` : 'Tick your games'}
           isDisabled={selectedCount === 0}
           isLoading={selection.isSaving}
           onPress={() => selection.saveGames(onSaved)}

@@ -24,6 +24,7 @@ export function LogSummary({ logged }: { logged: OwnLog }) {
           <Text className="flex-1">{log.seat}</Text>
         </View>
       )}
+      {log.photoIds.length > 0 && <PhotoGallery logged={logged} />}
       {log.note !== undefined && (
         <View className="rounded-lg border border-paper-line bg-paper p-4">
           <Text selectable tone="strong">
@@ -31,7 +32,6 @@ export function LogSummary({ logged }: { logged: OwnLog }) {
           </Text>
         </View>
       )}
-      {log.photoIds.length > 0 && <PhotoGallery logged={logged} />}
       {game.source === 'manual' && (
         <Notice icon={Lock} message="You entered this game yourself, so only you can see it." />
       )}

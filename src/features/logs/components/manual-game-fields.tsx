@@ -42,7 +42,7 @@ export function ManualGameFields({
     <>
       <Notice
         icon={Lock}
-        message="Only you can see a game you enter yourself, so it takes no tags. It counts in your passport."
+        message="Only you can see a game you enter yourself, so you can't tag anyone. It counts in your passport."
       />
       <Field label="Sport">
         <View role="radiogroup" aria-label="Sport" className="flex-row flex-wrap gap-x-2">

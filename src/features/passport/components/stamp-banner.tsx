@@ -58,7 +58,7 @@ function formatHeadline({ games, venues }: PassportDifference, passport: Passpor
   const page = passport.stampBook.pages.find(
     ({ league, stamps }) => league.id === firstGame.league.id && stamps.some(isAtSameVenue),
   );
-  return joinWithDots(title, 'new venue', page && `${page.visitedCount} of ${page.stamps.length}`);
+  return joinWithDots(title, 'new venue', page && `${page.visitedCount}\u00a0of\u00a0${page.stamps.length}`);
 }
 
 interface StampBannerProps {
@@ -92,7 +92,7 @@ export function StampBanner({ passport, gains, reference, onOpen, onDismiss }: S
       <Pressable
         role="button"
         onPress={handleOpen}
-        className="flex-1 flex-row items-center gap-3 py-3 pl-3 active:opacity-60"
+        className="flex-1 flex-row items-center gap-3 p-3 active:opacity-60"
       >
         {stamp && (
           <StampAnimation order={0}>
@@ -113,12 +113,14 @@ export function StampBanner({ passport, gains, reference, onOpen, onDismiss }: S
               </Text>
             </View>
           ))}
-          <Text variant="label" tone="link">
+          <Text variant="label" tone="link" className="pr-8">
             Open passport
           </Text>
         </View>
       </Pressable>
-      <IconButton icon={X} label="Hide stamp" color="paper-muted" onPress={onDismiss} />
+      <View className="absolute bottom-0 right-0">
+        <IconButton icon={X} label="Hide stamp" color="paper-muted" onPress={onDismiss} />
+      </View>
     </View>
   );
 }

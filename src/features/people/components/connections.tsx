@@ -1,7 +1,8 @@
+import Check from 'lucide-react-native/icons/check';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { AsyncContent, EmptyState, InlineAsyncContent } from '@/components/commons/states';
 import { UserRow } from '@/components/commons/user-row';
@@ -46,24 +47,23 @@ function FollowerActions({ user, isRequest }: { user: User; isRequest: boolean }
     }
   }
 
+  if (decision.isPending) return <ActivityIndicator accessibilityLabel="Saving" className="w-11" />;
   if (!isRequest) {
     return (
       <Button
         variant="link"
         label="Remove"
         accessibilityLabel={`Remove ${user.displayName}`}
-        isLoading={decision.isPending}
         onPress={confirmRemoval}
       />
     );
   }
   return (
     <>
-      <Button
-        variant="link"
-        label="Approve"
-        accessibilityLabel={`Approve ${user.displayName}`}
-        isLoading={decision.isPending}
+      <IconButton
+        icon={Check}
+        color="success"
+        label={`Approve ${user.displayName}`}
         onPress={() => decision.mutate('approve')}
       />
       <IconButton
@@ -107,7 +107,7 @@ export function ConnectionLists({ kind, onChangeKind, onOpenUser, onFindPeople }
     kind !== 'following' && <FollowerActions user={user} isRequest={kind === 'requests'} />;
   return (
     <>
-      <View className="px-4">
+      <View className="px-4 pt-2">
         <ChipGroup<ConnectionKind>
           label="List"
           options={CONNECTION_KINDS}

@@ -52,7 +52,7 @@ export function TagsField(props: TagsFieldProps) {
     leading: null,
   }));
   return (
-    <Field label="Who you went with">
+    <Field label="With">
       <SelectedChips options={chips} {...props} />
       <Button variant="outline" icon={UserRoundPlus} label="Tag people" onPress={() => setIsOpen(true)} />
       {isOpen && <TagSheet {...props} onClose={() => setIsOpen(false)} />}

@@ -45,6 +45,7 @@ function GroupCards({
           isSaving={suggestions.savingGameIds.includes(game.id)}
           addGames={suggestions.addGames}
           dismissGames={suggestions.dismissGames}
+          openPhotoSelection={suggestions.openPhotoSelection}
           onOpenLog={onOpenLog}
         />
       ))}

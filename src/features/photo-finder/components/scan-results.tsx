@@ -10,6 +10,7 @@ import type { TimeRange } from '@/entities';
 import { formatCount } from '@/lib/format';
 
 import { AccessExplanation } from './access-explanation';
+import { PhotoSelectionSheet } from './photo-selection-sheet';
 import { useResultRows } from './result-rows';
 import { ScanStatus } from './scan-status';
 import { useScan } from '../hooks/use-scan';
@@ -30,7 +31,7 @@ export function ScanResults({ range, access, header, footer, onRestart, onOpenLo
   const suggestions = useSuggestions(scan);
   const isScanning = scan.status === 'scanning';
   const rows = useResultRows(suggestions, isScanning, onOpenLog);
-  const { unambiguousGames, alreadyLoggedCount } = suggestions;
+  const { unambiguousGames, alreadyLoggedCount, photoSelectionMatch } = suggestions;
 
   if (scan.status === 'failed') {
     return (
@@ -77,6 +78,16 @@ export function ScanResults({ range, access, header, footer, onRestart, onOpenLo
           )
         }
       />
+      {photoSelectionMatch && (
+        <PhotoSelectionSheet
+          photos={photoSelectionMatch.photos}
+          onClose={suggestions.closePhotoSelection}
+          onConfirm={(photos) => {
+            suggestions.closePhotoSelection();
+            suggestions.addGames([{ game: photoSelectionMatch.game, photos }]);
+          }}
+        />
+      )}
       {!isScanning && unambiguousGames.length > 1 && (
         <Footer>
           <Button

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { GameCard } from '@/components/commons/game-card';
@@ -11,13 +11,12 @@ import { useOwnLogs } from '@/context/session-context';
 import type { Game, MatchedPhoto } from '@/entities';
 import { formatCount, formatMeters, joinWithDots } from '@/lib/format';
 
-import { PhotoSelectionSheet } from './photo-selection-sheet';
 import type { Suggestions } from '../hooks/use-suggestions';
 
 const THUMBNAIL_COUNT = 4;
 const THUMBNAIL_SIZE = 54;
 
-interface SuggestionCardProps extends Pick<Suggestions, 'addGames' | 'dismissGames'> {
+interface SuggestionCardProps extends Pick<Suggestions, 'addGames' | 'dismissGames' | 'openPhotoSelection'> {
   game: Game;
   photos: MatchedPhoto[];
   distanceMeters: number;
@@ -27,16 +26,19 @@ interface SuggestionCardProps extends Pick<Suggestions, 'addGames' | 'dismissGam
 }
 
 export const SuggestionCard = memo(function SuggestionCard(props: SuggestionCardProps) {
-  const { game, photos, distanceMeters, doubleheaderNumber, isSaving, addGames, dismissGames, onOpenLog } =
-    props;
+  const {
+    game,
+    photos,
+    distanceMeters,
+    doubleheaderNumber,
+    isSaving,
+    addGames,
+    dismissGames,
+    openPhotoSelection,
+    onOpenLog,
+  } = props;
   const { cameraRoll, mediaStore } = useServices();
   const logged = useOwnLogs().logsByGameId.get(game.id);
-  const [isSelecting, setIsSelecting] = useState(false);
-
-  function addWithPhotos(selectedPhotos: MatchedPhoto[]): void {
-    setIsSelecting(false);
-    addGames([{ game, photos: selectedPhotos }]);
-  }
 
   const actions = logged ? (
     <Button
@@ -46,14 +48,14 @@ export const SuggestionCard = memo(function SuggestionCard(props: SuggestionCard
       onPress={() => onOpenLog(logged.log.id)}
     />
   ) : (
-    <View className="flex-row flex-wrap gap-x-2">
+    <View className="flex-row flex-wrap gap-x-2 gap-y-1">
       <Button label="Add" isLoading={isSaving} onPress={() => addGames([{ game }])} className="grow" />
       {mediaStore && (
         <Button
           variant="outline"
           label="Add with photos"
           isDisabled={isSaving}
-          onPress={() => setIsSelecting(true)}
+          onPress={() => openPhotoSelection({ game, photos })}
           className="grow"
         />
       )}
@@ -77,13 +79,6 @@ export const SuggestionCard = memo(function SuggestionCard(props: SuggestionCard
       <Text variant="label">
         {joinWithDots(formatCount(photos.length, 'photo'), `${formatMeters(distanceMeters)} from the venue`)}
       </Text>
-      {isSelecting && (
-        <PhotoSelectionSheet
-          photos={photos}
-          onConfirm={addWithPhotos}
-          onClose={() => setIsSelecting(false)}
-        />
-      )}
     </GameCard>
   );
 });

@@ -12,8 +12,6 @@ export interface DismissedSuggestion {
   dismissedAt: number;
 }
 
-export type Dismissals = ReturnType<typeof useDismissals>;
-
 /** Dismissed suggestions are stored on the device only. */
 export function useDismissals() {
   const { storage } = useSession();

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useFeedback } from '@/context/feedback-context';
 import { useServices } from '@/context/services-context';
 import { useOwnLogs, useSession } from '@/context/session-context';
-import { buildSuggestionGroups, type Game, type MatchedPhoto } from '@/entities';
+import { buildSuggestionGroups, type Game, type GameMatch, type MatchedPhoto } from '@/entities';
 
 import { useDismissals } from './use-dismissals';
 import type { ScanState } from './use-scan';
@@ -26,6 +26,7 @@ export function useSuggestions({ status, progress: { matches } }: ScanState) {
   const { dismissedGameIds, dismissGames, restoreGames } = useDismissals();
   // A game added here keeps its card, so that the next card does not slide under the user's finger.
   const [addedGameIds, setAddedGameIds] = useState<ReadonlySet<string>>(new Set());
+  const [photoSelectionMatch, setPhotoSelectionMatch] = useState<GameMatch>();
   const [storedLayout, setLayout] = useState<GroupLayout>([]);
 
   const groups = useMemo(() => {
@@ -63,6 +64,9 @@ export function useSuggestions({ status, progress: { matches } }: ScanState) {
       .map(({ game }) => game)
       .filter((game) => dismissedGameIds?.has(game.id) && !logsByGameId.has(game.id)),
     savingGameIds: addition.isPending ? addition.variables.map(({ game }) => game.id) : [],
+    photoSelectionMatch,
+    openPhotoSelection: setPhotoSelectionMatch,
+    closePhotoSelection: () => setPhotoSelectionMatch(undefined),
     addGames: addition.mutate,
     dismissGames,
     restoreGames,

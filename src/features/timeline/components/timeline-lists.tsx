@@ -68,7 +68,7 @@ export function FriendsAtGame({
   const items = useFolloweeLogsOfGame(gameId)?.filter(({ log }) => log.id !== excludedLogId);
   if (!items?.length) return null;
   return (
-    <RowSection title="Fans you follow" previewCount={PREVIEW_FRIEND_COUNT}>
+    <RowSection title="Friends’ logs of this game" previewCount={PREVIEW_FRIEND_COUNT}>
       {items.map(({ log, author }) => (
         <LinkRow
           key={log.id}

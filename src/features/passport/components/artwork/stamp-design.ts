@@ -3,9 +3,9 @@ import { hashText, type Sport } from '@/entities';
 
 /** Outlines in a 120 x 120 view box: home plate, ball, football, rink, hexagon and octagon. */
 export const STAMP_OUTLINES: Record<Sport, string> = {
-  baseball: 'M12 12H108Q111 12 111 15V84L60 115L9 84V15Q9 12 12 12Z',
+  baseball: 'M12 12H108Q111 12 111 15V91L60 117L9 91V15Q9 12 12 12Z',
   basketball: 'M60 4A56 56 0 1 0 60 116A56 56 0 1 0 60 4Z',
-  football: 'M2 60C12 -6 108 -6 118 60C108 126 12 126 2 60Z',
+  football: 'M0 60C14 26 34 10 60 10S106 26 120 60C106 94 86 110 60 110S14 94 0 60Z',
   hockey: 'M33 12H87A27 27 0 0 1 114 39V81A27 27 0 0 1 87 108H33A27 27 0 0 1 6 81V39A27 27 0 0 1 33 12Z',
   soccer: 'M60 3L112 29V91L60 117L8 91V29Z',
   other: 'M35 7H85L113 35V85L85 113H35L7 85V35Z',

@@ -95,6 +95,7 @@ const StampDrawing = memo(function StampDrawing({
       />
       <Path d={STAR_PATH} fill={color} />
       <VenueLettering venue={venue} color={color} />
+      <Path d={specklePath} stroke={colors.paper} strokeWidth={0.8} strokeOpacity={0.75} />
       <Path d="M33 77h54v12H33Z" fill={color} />
       <StampText y={86.6} fontSize={10} color={colors.paper}>
         {formatLocalDate(firstVisitDate).toUpperCase()}
@@ -102,7 +103,6 @@ const StampDrawing = memo(function StampDrawing({
       <StampText y={99.5} fontSize={9.5} color={color}>
         {visitCount === 1 ? '1 VISIT' : `${visitCount} VISITS`}
       </StampText>
-      <Path d={specklePath} stroke={colors.paper} strokeWidth={0.8} strokeOpacity={0.75} />
     </G>
   );
 });

@@ -129,7 +129,12 @@ export function PlayersTable({ passport, links }: { passport: Passport; links: P
       <View className="gap-1 px-4 pt-2">
         <SearchField label="Search players or teams" value={query} onChangeText={setQuery} />
         <LeagueFilter items={passport.teams} leagueId={leagueId} onChange={setLeagueId} />
-        <Text variant="caption">{coverage}</Text>
+        <Text variant="caption">
+          {joinWithDots(
+            rows.length < passport.players.length && formatCount(rows.length, 'player'),
+            coverage,
+          )}
+        </Text>
         <View className="flex-row border-b border-line">
           <View className="flex-1 flex-row">{TEXT_COLUMNS.map(renderHeader)}</View>
           {[GAMES_COLUMN, ...columns].map(renderHeader)}

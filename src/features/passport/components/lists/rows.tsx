@@ -21,7 +21,7 @@ export function GameRow({
 }) {
   const ordinal = (
     <Text variant="title" tone="muted" className="min-w-10 text-center">
-      {game.ordinal}
+      #{game.ordinal}
     </Text>
   );
   return (

@@ -99,7 +99,9 @@ function Goal({ title, value, max }: { title: string; value: number; max: number
         <Text variant="label" className="shrink">
           {title}
         </Text>
-        <Text variant="caption">{max - value} to go</Text>
+        <Text variant="caption" className="shrink-0">
+          {max - value} to go
+        </Text>
       </View>
       <ProgressBar label={title} value={value} max={max} />
     </View>
@@ -136,7 +138,7 @@ export function AccoladeShelf({
       )}
       {nearestPage && (
         <Goal
-          title={`Nearest full league: ${nearestPage.league.name}`}
+          title={`Every ${nearestPage.league.name} venue`}
           value={nearestPage.visitedCount}
           max={nearestPage.stamps.length}
         />

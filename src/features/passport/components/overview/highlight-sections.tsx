@@ -8,7 +8,7 @@ import { formatCount, formatMatchup, formatNumber, joinWithDots } from '@/lib/fo
 import type { PassportLinks } from '../../links';
 import { CityRow, sortByGameCount } from '../lists/rows';
 
-const PREVIEW_CITY_COUNT = 4;
+const PREVIEW_ROW_COUNT = 3;
 const RECORD_TITLES: Record<GameRecord['kind'], string> = {
   highestScoring: 'Highest scoring',
   biggestMargin: 'Biggest margin',
@@ -49,7 +49,7 @@ export function HighlightSections({ passport, links }: { passport: Passport; lin
           ))}
         </RowSection>
       )}
-      <RowSection title="Records">
+      <RowSection title="Records" previewCount={PREVIEW_ROW_COUNT}>
         <LinkRow
           leading={<Figure value={topVenue.games.length} />}
           title="Most-visited venue"
@@ -71,7 +71,7 @@ export function HighlightSections({ passport, links }: { passport: Passport; lin
         action={<Button variant="link" label="All cities" onPress={() => links.openList('cities')} />}
       >
         {sortByGameCount(passport.cities)
-          .slice(0, PREVIEW_CITY_COUNT)
+          .slice(0, PREVIEW_ROW_COUNT)
           .map((city) => (
             <CityRow key={city.id} city={city} links={links} />
           ))}

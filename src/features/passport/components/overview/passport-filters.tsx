@@ -3,6 +3,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 
 import { ChipGroup } from '@/components/ui/chips';
 import { Text } from '@/components/ui/text';
+import { useCatalogue } from '@/context/catalogue-context';
 import {
   countGamesByYear,
   getYear,
@@ -24,7 +25,9 @@ interface LeagueFilterProps {
 
 /** Offers the leagues that occur in `items`. Renders nothing if there is no choice to make or to undo. */
 export function LeagueFilter({ items, leagueId, onChange }: LeagueFilterProps) {
-  const leagues = [...indexById(items.map(({ league }) => league)).values()];
+  const seenById = indexById(items.map(({ league }) => league));
+  const catalogueLeagues = useCatalogue().reference.leagues.filter(({ id }) => seenById.has(id));
+  const leagues = [...indexById([...catalogueLeagues, ...seenById.values()]).values()];
   if (leagues.length < 2 && leagueId === undefined) return null;
   const options = [
     { value: undefined, label: 'All leagues' },
@@ -84,7 +87,7 @@ export function PassportFilters({ games, filter, onChange }: PassportFiltersProp
                 aria-checked={isSelected}
                 aria-label={`${year}: ${formatCount(gameCount, 'game')}`}
                 onPress={() => onChange({ ...filter, year: isSelected ? undefined : year })}
-                className="min-w-11 grow items-center justify-end gap-0.5 active:opacity-60"
+                className="min-w-11 grow items-center justify-end gap-0.5 px-1 active:opacity-60"
               >
                 <Text variant="label">{gameCount}</Text>
                 <View

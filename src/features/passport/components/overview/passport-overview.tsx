@@ -85,6 +85,8 @@ export function PassportOverview({
       {isFirstRenderDone && (
         <>
           <StampBookSection
+            key={filter.leagueId}
+            initialPageId={filter.leagueId}
             stampBook={allTime.stampBook}
             defaultLeagueId={defaultLeagueId}
             links={getLinks({})}

@@ -46,15 +46,19 @@ function StampCell({
 
 export function StampBookSection({
   stampBook,
+  initialPageId,
   defaultLeagueId,
   links,
 }: {
   stampBook: StampBook;
+  /** Defaults to the page with the most stamps. */
+  initialPageId?: string;
+  /** Breaks a tie between pages. */
   defaultLeagueId?: string;
   links: PassportLinks;
 }) {
   const { width, fontScale } = useWindowDimensions();
-  const [selectedId, setSelectedId] = useState<string>();
+  const [selectedId, setSelectedId] = useState(initialPageId);
   const [visibleCount, setVisibleCount] = useState(PREVIEW_STAMP_COUNT);
 
   const pages: { id: string; name: string; sport?: Sport; stamps: Stamp[]; visitedCount: number }[] = [

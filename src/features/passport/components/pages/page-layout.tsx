@@ -28,7 +28,9 @@ export function FactRow({ facts }: { facts: Fact[] }) {
           aria-label={`${label}: ${value}`}
           className="grow basis-14 items-center"
         >
-          <Text variant="title">{value}</Text>
+          <Text variant="title" className="text-center">
+            {value}
+          </Text>
           <Text variant="caption" tone="paper-muted" className="text-center">
             {label}
           </Text>
