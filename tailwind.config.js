@@ -16,6 +16,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles colour empty inputs with gray-400, which fails the contrast minimum.
+      gray: { 400: 'rgb(var(--color-muted))' },
       ...Object.fromEntries(
         Object.keys(palette.light).map((name) => [name, `rgb(var(--color-${name}) / <alpha-value>)`]),
       ),

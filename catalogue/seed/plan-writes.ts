@@ -7,6 +7,7 @@ import {
   getYear,
   groupBy,
   omitUndefined,
+  removeDuplicates,
   splitIntoChunks,
   type CatalogueManifest,
 } from '@/entities';
@@ -30,6 +31,7 @@ function buildAggregates(state: CatalogueState): Map<string, string> {
   const manifest: CatalogueManifest = {
     referenceRevision: computeChecksum(state.reference),
     scheduleRevisions: {},
+    yearsByVenueId: {},
     seasons,
     credits,
     notice,
@@ -39,6 +41,9 @@ function buildAggregates(state: CatalogueState): Map<string, string> {
     getVenueScheduleId(game.venueId, getYear(game.localDate)),
   )) {
     jsonByPath.set(`venueSchedules/${id}`, encodeSchedule(venueGames));
+  }
+  for (const [venueId, venueGames] of groupBy(games, (game) => game.venueId)) {
+    manifest.yearsByVenueId[venueId] = removeDuplicates(venueGames.map((game) => getYear(game.localDate)));
   }
   for (const [id, monthGames] of groupBy(games, getGameScheduleId)) {
     const json = encodeSchedule(monthGames);

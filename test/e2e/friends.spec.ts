@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { createFollow } from '../../dev/tools/admin';
 import { admin, createTestUser } from '../support/users';
-import { AWAY_GAME, BASEBALL_GAMES, FUTURE_GAME, HOME_GAME } from './support/catalogue';
+import { AWAY_GAME, BASEBALL_GAMES, FUTURE_GAME, HOME_GAME, LATER_GAMES } from './support/catalogue';
 import { createUserWithLogs, listUserDocuments, test } from './support/fixtures';
 import { saveLog } from './support/flows';
 
@@ -90,6 +90,12 @@ test('the feed loads further pages on scroll', async ({ openApp }) => {
     await app.page.mouse.wheel(0, 3000);
     expect(await app.getText('Mon 1 May 2023').count()).toBe(1);
   }).toPass({ intervals: [200], timeout: 20_000 });
+});
+
+test('a feed full of upcoming games can skip to the played ones', async ({ openApp }) => {
+  const app = await openApp(await createFollower(await createUserWithLogs([...LATER_GAMES, HOME_GAME])));
+  await app.selectOption('Already played');
+  await expect(app.getByRole('button', /^NBA/)).toHaveText([/17 Jun 2024/]);
 });
 
 test('a game shows which followed fans are going', async ({ openApp }) => {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { createTestUser } from '../support/users';
-import { HOME_GAME } from './support/catalogue';
+import { AWAY_GAME, HOME_GAME } from './support/catalogue';
 import { createUserWithLogs, listUserDocuments, test } from './support/fixtures';
 import { fillManualGame, openHomeGameDay, saveLog } from './support/flows';
 
@@ -115,17 +115,33 @@ test('a future game saves as Going and is listed as upcoming', async ({ openApp 
   await app.expectText('Your upcoming games');
 });
 
-for (const [answer, expectedLogs] of [
-  ['I was there', [{ status: 'attended' }]],
-  ["I didn't go", []],
-]) {
-  test(`"${answer}" settles a Going log after its game`, async ({ openApp }) => {
-    const user = await createUserWithLogs([HOME_GAME], { content: { status: 'going' } });
-    const app = await openApp(user, { path: '/log' });
-    await app.pressButton(answer);
-    await expect.poll(() => listUserDocuments('gameLogs', user.id)).toMatchObject(expectedLogs);
-  });
-}
+test('a double tap on "I was there" converts one Going log', async ({ openApp }) => {
+  const user = await createUserWithLogs([AWAY_GAME, HOME_GAME], { content: { status: 'going' } });
+  const app = await openApp(user, { path: '/log' });
+  await app.getByRole('button', 'I was there').first().dblclick({ delay: 60 });
+  await app.expectText(/^Game 1 /);
+  await expect
+    .poll(() => listUserDocuments('gameLogs', user.id))
+    .toMatchObject([{ status: 'going' }, { status: 'attended' }]);
+});
+
+test('a Going log is deleted if the fan did not go', async ({ openApp }) => {
+  const user = await createUserWithLogs([HOME_GAME], { content: { status: 'going' } });
+  const app = await openApp(user, { path: '/log' });
+  await app.pressButton("I didn't go");
+  await app.pressButton('Remove log');
+  await expect.poll(() => listUserDocuments('gameLogs', user.id)).toEqual([]);
+});
+
+test('entering a game that is already logged asks first', async ({ openApp }) => {
+  const app = await openApp(await createUserWithLogs([HOME_GAME]));
+  await openHomeGameDay(app);
+  await app.expectText('Your recent games');
+  await app.pressButton('Enter a game manually');
+  await fillManualGame(app, { 'Home team': 'Boston Celtics', 'Away team': 'Dallas Mavericks' });
+  await app.pressButton('Save');
+  await app.expectText('Log this game again?');
+});
 
 test('a note over the limit shows its length and is not cut off', async ({ openApp }) => {
   const app = await openApp(await createTestUser(), { path: '/games/home/log' });

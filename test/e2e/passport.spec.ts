@@ -105,6 +105,7 @@ test('year and league filters apply to counts and their lists', async ({ openApp
 
 test('a record opens its game', async ({ openApp }) => {
   const app = await openTravelledPassport(openApp);
+  await app.pressButton('Show all 5');
   await app.pressButton(/^239 Highest scoring · Basketball/);
   await app.expectText('Sun 5 Nov 2023');
 });

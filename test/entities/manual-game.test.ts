@@ -87,3 +87,11 @@ test.each([
   );
   expect(getStatusError(status, game, now)).toBeUndefined();
 });
+
+test('a region after the city does not hide a known venue', () => {
+  expect(parseValues({ venue: 'Safeco Field', city: 'Seattle, WA' }).data.venueId).toBe('t-mobile-park');
+});
+
+test('"and" matches "&" in a team name', () => {
+  expect(parseValues({ homeTeam: 'Brighton and Hove Albion' }).data.homeTeamId).toBe('epl-bha');
+});

@@ -38,6 +38,8 @@ test.each([
   ['3pm', '15:00'],
   ['12 am', '00:00'],
   ['12pm', '12:00'],
+  ['7.45', undefined],
+  ['07:45', '07:45'],
   ['13pm', undefined],
   ['7:75', undefined],
   ['evening', undefined],

@@ -2,6 +2,7 @@ import Images from 'lucide-react-native/icons/images';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { Pressable, View } from 'react-native';
 
+import { Button } from '@/components/ui/button';
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { ScrollBody } from '@/components/ui/scrolling';
 import { Text } from '@/components/ui/text';
@@ -54,7 +55,11 @@ export function LogTab() {
   }
 
   return (
-    <ScreenFrame isTab title="Log a game">
+    <ScreenFrame
+      isTab
+      title="Log a game"
+      actions={<Button variant="link" label="Manual entry" onPress={openManualEntry} className="px-2" />}
+    >
       <ScrollBody>
         <LogPrompts onEditLog={editLog} />
         <View className="flex-row gap-2">

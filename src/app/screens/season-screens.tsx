@@ -1,5 +1,6 @@
 import { RequireCatalogue } from '@/components/commons/require-catalogue';
 import { useCatalogue } from '@/context/catalogue-context';
+import type { LocalDate } from '@/entities';
 import { SeasonChecklist, SubjectSearch, useSeasonSelection } from '@/features/game-picker';
 
 import type { ScreenProps } from '../navigation/routes';
@@ -29,8 +30,11 @@ export function SeasonScreen({ route: { params: subject } }: ScreenProps<'Season
   const venue = subject.kind === 'venue' ? reference.venuesById.get(subject.id) : undefined;
   const team = reference.teams.find(({ id, homeVenueId }) => subject.id === (venue ? homeVenueId : id));
   const sport = reference.leaguesById.get(team?.leagueId ?? '')?.sport;
-  const enterManually = () =>
-    openManualEntry(venue ? { sport, venue: venue.name } : { sport, homeTeam: team?.name });
+
+  function enterManually({ date, isAway }: { date?: LocalDate; isAway?: boolean } = {}): void {
+    const teamDefaults = isAway ? { awayTeam: team?.name } : { homeTeam: team?.name };
+    openManualEntry({ sport, date, ...(venue ? { venue: venue.name } : teamDefaults) });
+  }
 
   function handleSaved(): void {
     disableGuard();

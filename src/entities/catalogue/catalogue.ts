@@ -62,6 +62,8 @@ export interface CatalogueManifest {
   referenceRevision: string;
   /** Keyed by league schedule id. A month without games has no entry. */
   scheduleRevisions: Record<string, string>;
+  /** The years in which each venue has games. */
+  yearsByVenueId: Record<string, number[]>;
   seasons: Season[];
   /** Attribution that the data's licence requires. */
   credits: string[];
@@ -73,6 +75,7 @@ export const EMPTY_REFERENCE_DATA: ReferenceData = { leagues: [], teams: [], ven
 export const EMPTY_MANIFEST: CatalogueManifest = {
   referenceRevision: '',
   scheduleRevisions: {},
+  yearsByVenueId: {},
   seasons: [],
   credits: [],
 };

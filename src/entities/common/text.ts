@@ -21,6 +21,7 @@ export function normalizeText(text: string): string {
     text
       .normalize('NFKD')
       .toLowerCase()
+      .replaceAll('&', ' and ')
       .replace(/[\u0300-\u036f]|['‘’.]/g, '')
       .replace(/[ßæœøđðłıþ]/g, (letter) => TRANSLITERATIONS[letter] ?? letter)
       .replace(/[!-/:-@[-`{-~\u2010-\u201f]/g, ' '),

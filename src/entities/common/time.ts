@@ -97,14 +97,14 @@ export function getWeekdayIndex(date: LocalDate): number {
   return new Date(date).getUTCDay();
 }
 
-/** Parses "19:30", "7.30 pm", "1930" or "3pm" to `HH:mm`. Returns undefined for any other text. */
+/** Parses "19:30", "7.30 pm", "1930" or "3pm" to `HH:mm`. Returns undefined otherwise; "7.45" is ambiguous. */
 export function parseTimeOfDay(text: string): string | undefined {
   const match = /^(\d{1,2})[:.h]?(\d{2})?(?:([ap])\.?m?\.?)?$/.exec(text.toLowerCase().replace(/\s/g, ''));
   if (!match) return undefined;
   const hour = Number(match[1]);
   const minute = Number(match[2] ?? 0);
   const period = match[3];
-  const isHourValid = period ? hour >= 1 && hour <= 12 : hour <= 23;
+  const isHourValid = period ? hour >= 1 && hour <= 12 : hour <= 23 && match[1]?.length === 2;
   if (!isHourValid || minute > 59) return undefined;
   const hourOfDay = period ? (hour % 12) + (period === 'p' ? 12 : 0) : hour;
   return `${padTwoDigits(hourOfDay)}:${padTwoDigits(minute)}`;

@@ -21,6 +21,10 @@ function createNameSchema(requiredMessage: string) {
     .refine((name) => normalizeText(name) !== '', requiredMessage);
 }
 
+function removeRegionSuffix(city: string): string {
+  return collapseWhitespace(city.replace(/,.*/, ''));
+}
+
 const scoreSchema = z
   .string()
   .trim()
@@ -31,7 +35,8 @@ const formSchema = z.object({
   homeTeam: createNameSchema('Enter the home team'),
   awayTeam: createNameSchema('Enter the away team'),
   venue: createNameSchema('Enter the venue'),
-  city: z.string().overwrite(collapseWhitespace).check(limitLength(MAX_MANUAL_NAME_LENGTH)),
+  // Drops a region suffix, so that "Seattle, WA" and "Seattle" are one city.
+  city: z.string().overwrite(removeRegionSuffix).check(limitLength(MAX_MANUAL_NAME_LENGTH)),
   country: z.string(),
   date: z.iso.date('Pick a date'),
   time: z
@@ -76,7 +81,7 @@ function findTeam(reference: ReferenceIndex, sport: Sport, name: string): Team |
 /** Finds a venue by its current or former `name`. A non-blank `city` must match as well. */
 export function findVenue(reference: ReferenceIndex, name: string, city: string): Venue | undefined {
   const nameKey = normalizeText(name);
-  const cityKey = normalizeText(city);
+  const cityKey = normalizeText(removeRegionSuffix(city));
   const candidates = reference.venues.filter((venue) => !cityKey || normalizeText(venue.city) === cityKey);
   return (
     candidates.find((venue) => normalizeText(venue.name) === nameKey) ??

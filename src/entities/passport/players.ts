@@ -6,10 +6,11 @@ import { compareStats, STAT_COLUMNS, type PlayerLine, type Stats } from '../game
 
 export interface SeenPlayer {
   playerId: string;
-  /** `name`, `team` and `league` are those of the most recent appearance. */
+  /** `name` and `league` are those of the most recent appearance. */
   name: string;
-  team: TeamSummary;
   league: League;
+  /** In order of first appearance. */
+  teams: TeamSummary[];
   /** The number of distinct attended games. */
   games: number;
   stats: Stats;
@@ -45,12 +46,12 @@ export function listSeenPlayers(
       const team = getLineTeam(line, attended);
       let player = playersById.get(playerId);
       if (!player) {
-        player = { playerId, name, team, league: attended.league, games: 0, stats: {}, lines: [] };
+        player = { playerId, name, teams: [], league: attended.league, games: 0, stats: {}, lines: [] };
         playersById.set(playerId, player);
       }
       if (player.lines.at(-1)?.gameId !== line.gameId) player.games++;
       player.name = name;
-      player.team = team;
+      if (!player.teams.some(({ id }) => id === team.id)) player.teams.push(team);
       player.league = attended.league;
       player.lines.push(line);
       addStats(player.stats, line.stats);
@@ -81,4 +82,8 @@ export function findBestAppearance(
   return appearances
     .filter(({ stats }) => compareStats(stats, {}, columns) > 0)
     .sort((left, right) => compareStats(right.stats, left.stats, columns))[0];
+}
+
+export function joinTeamNames({ teams }: SeenPlayer): string {
+  return teams.map((team) => team.name).join(', ');
 }

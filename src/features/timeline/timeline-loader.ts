@@ -11,6 +11,9 @@ import {
   type TimelineSource,
 } from './timeline-reader';
 
+/** Sorts after every log id. */
+const MAX_DOCUMENT_ID = '~';
+
 export interface TimelineItem extends LoggedGame {
   author: User;
 }
@@ -59,8 +62,10 @@ export function createTimelineLoader(services: Services, queryClient: QueryClien
   }
 
   return {
-    loadFeedPage: async (sources: TimelineSource[] | undefined) =>
-      loadMergedPage(sources ?? createTimelineSources(await fetchFolloweeIds())),
+    async loadFeedPage(sources: TimelineSource[] | undefined, excludesUpcoming = false) {
+      const startCursor = excludesUpcoming ? { startAt: Date.now(), id: MAX_DOCUMENT_ID } : undefined;
+      return loadMergedPage(sources ?? createTimelineSources(await fetchFolloweeIds(), startCursor));
+    },
     loadAuthorPage: (authorId: string, sources: TimelineSource[] | undefined) =>
       loadMergedPage(sources ?? createTimelineSources([authorId])),
     async loadTaggedPage(cursor: TimelineCursor | undefined): Promise<TimelinePage<TimelineCursor>> {

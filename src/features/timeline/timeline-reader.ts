@@ -16,10 +16,14 @@ export interface TimelineSource {
   isExhausted: boolean;
 }
 
-export function createTimelineSources(authorIds: readonly string[]): TimelineSource[] {
+export function createTimelineSources(
+  authorIds: readonly string[],
+  cursor?: TimelineCursor,
+): TimelineSource[] {
   return splitIntoChunks(authorIds, MAX_AUTHORS_PER_QUERY).map((chunk) => ({
     authorIds: chunk,
     buffer: [],
+    cursor,
     isExhausted: false,
   }));
 }

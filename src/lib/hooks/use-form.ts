@@ -55,11 +55,11 @@ export function useForm<Values extends object>(getInitialValues: Values | (() =>
   }
 
   const isDirty = JSON.stringify(values) !== JSON.stringify(initialValues);
-  const hasFieldErrors = Object.values(fieldErrors).some(Boolean);
+  const firstFieldError = Object.values<string | undefined>(fieldErrors).find(Boolean);
   return {
     values,
     fieldErrors,
-    hasFieldErrors,
+    firstFieldError,
     submitError,
     isSubmitting,
     isDirty,

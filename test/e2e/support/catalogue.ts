@@ -36,6 +36,9 @@ export const AWAY_GAME = scheduleGame('away', '2023-11-05', '19:00', {
   awayScore: 119,
 });
 export const FUTURE_GAME = scheduleGame('future', addDays(TODAY, 5), '19:00', UNPLAYED);
+export const LATER_GAMES = [6, 7, 8, 9].map((offset) =>
+  scheduleGame(`later-${offset}`, addDays(TODAY, offset), '19:00', UNPLAYED),
+);
 export const BASEBALL_GAMES = Array.from({ length: 22 }, (_, index) =>
   scheduleGame(`fenway-${index}`, addDays('2023-05-01', index), '13:00', AT_FENWAY),
 );
@@ -46,6 +49,7 @@ export const CATALOGUE = {
       HOME_GAME,
       AWAY_GAME,
       FUTURE_GAME,
+      ...LATER_GAMES,
       ...BASEBALL_GAMES,
       scheduleGame('same-day', '2024-06-17', '19:00', AT_KNICKS),
       scheduleGame('double-1', '2024-07-04', '13:00', AT_FENWAY),

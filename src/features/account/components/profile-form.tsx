@@ -65,9 +65,7 @@ export function ProfileForm({
         </Field>
       </ScrollBody>
       <Footer>
-        <ErrorText
-          message={form.hasFieldErrors || isHandleTaken ? 'Check the fields marked in red.' : submitMessage}
-        />
+        <ErrorText message={form.firstFieldError ?? submitMessage} />
         <Button label={submitLabel} isLoading={form.isSubmitting} onPress={() => form.saveProfile(onSaved)} />
       </Footer>
     </>

@@ -103,9 +103,9 @@ export function DayPicker({ onPickGame, onEnterManually }: DayPickerProps) {
   const { reference, manifest, isLoaded, error, refetch } = useCatalogue();
   const today = toDeviceDate(useNow());
   const defaultLeagueId = useDefaultLeagueId(today);
-  const [leagueId = defaultLeagueId, setLeagueId] = useState<string>();
+  const [selectedLeagueId, setLeagueId] = useState<string>();
   const [date = today, setDate] = useState<LocalDate>();
-  const league = reference.leaguesById.get(leagueId ?? '');
+  const league = reference.leaguesById.get(selectedLeagueId ?? defaultLeagueId ?? '');
 
   return (
     <View className="gap-2.5">
@@ -126,7 +126,7 @@ export function DayPicker({ onPickGame, onEnterManually }: DayPickerProps) {
         variant="outline"
         icon={PencilLine}
         label="Enter a game manually"
-        onPress={() => onEnterManually({ sport: league?.sport, date })}
+        onPress={() => onEnterManually({ sport: selectedLeagueId ? league?.sport : undefined, date })}
       />
     </View>
   );

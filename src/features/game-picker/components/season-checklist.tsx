@@ -9,7 +9,7 @@ import { CheckRow } from '@/components/ui/rows';
 import { Footer, ListBody } from '@/components/ui/scrolling';
 import { useGameDetails } from '@/context/catalogue-context';
 import { useOwnLogs } from '@/context/session-context';
-import { createDefaultLogContent, numberDoubleheaders, type Game } from '@/entities';
+import { createDefaultLogContent, numberDoubleheaders, type Game, type LocalDate } from '@/entities';
 import { formatCount, formatMatchup, formatWeekdayDate, joinWithDots } from '@/lib/format';
 import { useNow } from '@/lib/hooks/use-now';
 
@@ -60,7 +60,7 @@ interface SeasonChecklistProps {
   subject: SeasonSubject;
   selection: SeasonSelection;
   onSaved(): void;
-  onEnterManually(): void;
+  onEnterManually(context: { date?: LocalDate; isAway: boolean }): void;
 }
 
 export function SeasonChecklist({ subject, selection, onSaved, onEnterManually }: SeasonChecklistProps) {
@@ -101,7 +101,7 @@ export function SeasonChecklist({ subject, selection, onSaved, onEnterManually }
           <Button
             variant="link"
             label="Not listed? Enter a game manually"
-            onPress={onEnterManually}
+            onPress={() => onEnterManually({ date: games[0]?.localDate, isAway: side === 'awayTeamId' })}
             className="mt-2"
           />
         }

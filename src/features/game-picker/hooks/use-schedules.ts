@@ -138,12 +138,11 @@ export function useAdjacentGameDates(leagueId: string, date: LocalDate) {
 /** Returns the calendar years in which `subject` can have games, newest first. */
 export function useSeasonYears(subject: SeasonSubject): number[] {
   const { manifest, reference } = useCatalogue();
-  const teams = reference.teams.filter(
-    (team) => subject.id === (subject.kind === 'team' ? team.id : team.homeVenueId),
-  );
-  const leagueIds =
-    teams.length > 0 ? teams.map((team) => team.leagueId) : reference.leagues.map((league) => league.id);
-  const years = leagueIds.flatMap((leagueId) => listScheduledMonths(manifest, leagueId).map(getYear));
+  const leagueId = reference.teamsById.get(subject.id)?.leagueId ?? '';
+  const years =
+    subject.kind === 'venue'
+      ? (manifest.yearsByVenueId[subject.id] ?? [])
+      : listScheduledMonths(manifest, leagueId).map(getYear);
   return removeDuplicates(years).sort((left, right) => right - left);
 }
 

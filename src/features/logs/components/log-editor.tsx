@@ -32,7 +32,8 @@ interface LogEditorProps {
 export function LogEditor({ editor, children, onSaved }: LogEditorProps) {
   const { providerGame, gameForm, logForm } = editor;
   const { values, setValue } = logForm;
-  const hasFieldErrors = gameForm.hasFieldErrors || logForm.hasFieldErrors;
+  // Repeated above the Save button, because the field itself may be scrolled out of view.
+  const fieldError = gameForm.firstFieldError ?? logForm.firstFieldError;
   return (
     <>
       <ScrollBody>
@@ -77,11 +78,7 @@ export function LogEditor({ editor, children, onSaved }: LogEditorProps) {
         {children}
       </ScrollBody>
       <Footer>
-        <ErrorText
-          message={
-            hasFieldErrors ? 'Check the fields marked in red.' : getOptionalErrorMessage(logForm.submitError)
-          }
-        />
+        <ErrorText message={fieldError ?? getOptionalErrorMessage(logForm.submitError)} />
         <Button label="Save" isLoading={logForm.isSubmitting} onPress={() => editor.saveLog(onSaved)} />
       </Footer>
     </>

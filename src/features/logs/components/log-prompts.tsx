@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -12,6 +12,7 @@ import { formatCount, formatMatchup, formatWeekdayDate, joinWithDots } from '@/l
 import { useLogActions } from '../hooks/use-log-actions';
 import { usePromptedGameIds } from '../hooks/use-prompted-game-ids';
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
 const MAX_VISIBLE_PROMPT_COUNT = 2;
 
 function PromptCard({
@@ -26,6 +27,13 @@ function PromptCard({
   children: ReactNode;
 }) {
   const details = useGameDetails(game);
+  // A card that replaces an answered one must not receive the second tap of a double tap.
+  const [isInteractive, setIsInteractive] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsInteractive(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <View role="group" aria-label={title} className="gap-1 rounded-lg border border-paper-line bg-paper p-4">
       <Text variant="title">{title}</Text>
@@ -37,7 +45,10 @@ function PromptCard({
         )}
       </Text>
       {message !== undefined && <Text tone="danger">{message}</Text>}
-      <View className="flex-row gap-2 pt-2">{children}</View>
+      <View className="flex-row gap-2 pt-2">
+        {children}
+        {!isInteractive && <View collapsable={false} className="absolute inset-0" />}
+      </View>
     </View>
   );
 }
@@ -89,7 +100,7 @@ function LogPrompt({ gameId, onEditLog }: { gameId: string; onEditLog(gameId: st
       <Button
         variant="outline"
         label="I didn't go"
-        onPress={() => actions.denyAttendance(game, content)}
+        onPress={() => actions.denyAttendance(game)}
         className="flex-1"
       />
     </PromptCard>
@@ -102,8 +113,8 @@ export function LogPrompts({ onlyGameId, onEditLog }: LogPromptsProps) {
   const hiddenCount = gameIds.length - MAX_VISIBLE_PROMPT_COUNT;
   return (
     <>
-      {gameIds.slice(0, MAX_VISIBLE_PROMPT_COUNT).map((gameId) => (
-        <LogPrompt key={gameId} gameId={gameId} onEditLog={onEditLog} />
+      {gameIds.slice(0, MAX_VISIBLE_PROMPT_COUNT).map((gameId, index) => (
+        <LogPrompt key={`${index} ${gameId}`} gameId={gameId} onEditLog={onEditLog} />
       ))}
       {hiddenCount > 0 && (
         <Text variant="caption">{formatCount(hiddenCount, 'more game')} to check after these.</Text>

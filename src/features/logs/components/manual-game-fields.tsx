@@ -64,6 +64,7 @@ export function ManualGameFields({
       />
       <AutocompleteField
         label="Away team"
+        hint="For a renamed team, pick its current name."
         options={teams}
         onSelect={({ sport }) => form.setValue('sport', sport)}
         {...form.bindField('awayTeam')}
@@ -72,7 +73,7 @@ export function ManualGameFields({
         label="Venue"
         hint={
           knownVenue &&
-          `This stamps ${knownVenue.name}, ${knownVenue.city}. For another venue of that name, enter its city.`
+          `This stamps ${knownVenue.name}, ${knownVenue.city}. For another venue of that name, enter its city, or add “(old)” for an earlier building.`
         }
         options={venues}
         onSelect={({ city, country }) => {

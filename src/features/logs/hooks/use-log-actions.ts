@@ -1,11 +1,14 @@
+import { useCatalogue } from '@/context/catalogue-context';
 import { useFeedback } from '@/context/feedback-context';
 import { useSession } from '@/context/session-context';
-import { toLogContent, type Game, type LogContent } from '@/entities';
+import { resolveGame, toLogContent, type Game, type LogContent } from '@/entities';
+import { formatMatchup } from '@/lib/format';
 import type { OutboxEntry } from '@/lib/logs/outbox-entry';
 
 /** Single-tap changes to the user's logs. Each shows its own error. */
 export function useLogActions() {
   const { logStore } = useSession();
+  const { reference } = useCatalogue();
   const { showError, requestConfirmation } = useFeedback();
 
   function deleteLog(game: Game): Promise<void> {
@@ -20,14 +23,11 @@ export function useLogActions() {
         .saveLogs([{ game, baseContent: content, content: { ...toLogContent(content), status: 'attended' } }])
         .catch(showError),
 
-    async denyAttendance(game: Game, { note, seat, photoIds }: LogContent): Promise<void> {
-      const hasUserContent = Boolean(note ?? seat ?? photoIds[0]);
-      const confirmation = {
-        title: 'Remove this log?',
-        message: 'Its seat, note and photos go with it.',
-        confirmLabel: 'Remove log',
-      };
-      if (!hasUserContent || (await requestConfirmation(confirmation))) await deleteLog(game);
+    async denyAttendance(game: Game): Promise<void> {
+      const message = `Your log of ${formatMatchup(resolveGame(game, reference))} will be deleted, with any note, photos and comments.`;
+      if (await requestConfirmation({ title: 'Remove this log?', message, confirmLabel: 'Remove log' })) {
+        await deleteLog(game);
+      }
     },
 
     async discardEntry(entry: OutboxEntry): Promise<void> {

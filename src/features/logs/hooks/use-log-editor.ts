@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useCatalogue } from '@/context/catalogue-context';
+import { useFeedback } from '@/context/feedback-context';
 import { useSession } from '@/context/session-context';
 import {
   applyLogEdit,
@@ -11,6 +12,8 @@ import {
   createManualGameSchema,
   getDeviceTimeZone,
   getLogId,
+  getMatchupKey,
+  resolveGame,
   toDeviceDate,
   toLogContent,
   toManualGameValues,
@@ -22,7 +25,9 @@ import {
 } from '@/entities';
 import { useForm } from '@/lib/hooks/use-form';
 
-export type ManualGameDefaults = Partial<Pick<ManualGameValues, 'sport' | 'date' | 'venue' | 'homeTeam'>>;
+export type ManualGameDefaults = Partial<
+  Pick<ManualGameValues, 'sport' | 'date' | 'venue' | 'homeTeam' | 'awayTeam'>
+>;
 export type LogFormValues = LogContent & { newPhotoUris: string[] };
 export type LogEditorState = ReturnType<typeof useLogEditor>;
 
@@ -31,13 +36,14 @@ function createManualGameValues({
   date = toDeviceDate(Date.now()),
   venue = '',
   homeTeam = '',
+  awayTeam = '',
 }: ManualGameDefaults): ManualGameValues {
   return {
     sport,
     date,
     venue,
     homeTeam,
-    awayTeam: '',
+    awayTeam,
     city: '',
     country: '',
     time: '',
@@ -54,6 +60,7 @@ function getDefaultStatus(date: LocalDate): LogStatus {
 export function useLogEditor(game: Game | undefined, manualDefaults: ManualGameDefaults = {}) {
   const { userId, logStore } = useSession();
   const { reference } = useCatalogue();
+  const { requestConfirmation } = useFeedback();
   const manualGame = game?.source === 'manual' ? game : undefined;
   const providerGame = game?.source === 'provider' ? game : undefined;
   const [gameId] = useState(() => game?.id ?? createManualGameId(userId));
@@ -64,9 +71,12 @@ export function useLogEditor(game: Game | undefined, manualDefaults: ManualGameD
     return rejectedEdit ? applyLogEdit(storedLog, rejectedEdit) : storedLog;
   });
 
-  const gameForm = useForm(() =>
-    manualGame ? toManualGameValues(manualGame, reference) : createManualGameValues(manualDefaults),
-  );
+  const gameForm = useForm(() => {
+    if (manualGame) return toManualGameValues(manualGame, reference);
+    const [latest] = logStore.state.getState().logs;
+    const sport = manualDefaults.sport ?? (latest && resolveGame(latest.game, reference).league.sport);
+    return createManualGameValues({ ...manualDefaults, sport });
+  });
   const logForm = useForm((): LogFormValues => {
     const defaultContent = game
       ? createDefaultLogContent(game, Date.now())
@@ -79,10 +89,25 @@ export function useLogEditor(game: Game | undefined, manualDefaults: ManualGameD
     logForm.setValue('status', getDefaultStatus(date));
   }
 
+  /** A doubleheader has the same teams on one date, so a repeat needs a confirmation and is not an error. */
+  async function confirmIfRepeated(newGame: Game): Promise<boolean> {
+    const isRepeated = logStore.state
+      .getState()
+      .logs.some(
+        (logged) => logged.game.id !== newGame.id && getMatchupKey(logged.game) === getMatchupKey(newGame),
+      );
+    const message = 'You already have a log of these teams on this date. Both would count in your passport.';
+    return (
+      !isRepeated ||
+      requestConfirmation({ title: 'Log this game again?', message, confirmLabel: 'Save anyway' })
+    );
+  }
+
   function saveLog(onSaved: (logId: string) => void): Promise<void> {
     const now = Date.now();
     const submitLog = (validGame: Game) =>
       logForm.submitForm(createLogContentSchema(validGame, now), async (content) => {
+        if (!game && !(await confirmIfRepeated(validGame))) return;
         await logStore.saveLogs([
           {
             game: validGame,

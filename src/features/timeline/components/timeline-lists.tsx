@@ -1,11 +1,12 @@
 import Tag from 'lucide-react-native/icons/tag';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Avatar } from '@/components/commons/badges';
 import { EmptyState } from '@/components/commons/states';
 import { Button } from '@/components/ui/button';
+import { ChipGroup } from '@/components/ui/chips';
 import { LinkRow } from '@/components/ui/rows';
 import { RowSection } from '@/components/ui/section';
 import { useFolloweeIds } from '@/context/user-queries';
@@ -13,6 +14,11 @@ import { useFolloweeIds } from '@/context/user-queries';
 import { TimelineList, type TimelineLinks } from './timeline-list';
 import { useFeed, useFolloweeLogsOfGame, useTaggedLogs, useUserLogs } from '../hooks/use-timelines';
 
+const MAX_UNFILTERED_UPCOMING_COUNT = 3;
+const FEED_FILTER_OPTIONS = [
+  { value: false, label: 'All games' },
+  { value: true, label: 'Already played' },
+];
 const PREVIEW_FRIEND_COUNT = 3;
 
 export function FeedList({
@@ -20,7 +26,18 @@ export function FeedList({
   onLogGame,
   ...links
 }: TimelineLinks & { onFindPeople(): void; onLogGame(): void }) {
-  const timeline = useFeed();
+  const [excludesUpcoming, setExcludesUpcoming] = useState(false);
+  const timeline = useFeed(excludesUpcoming);
+  // One season ticket logged as Going would otherwise push every played game far down the list.
+  const hasManyUpcoming = timeline.data?.[MAX_UNFILTERED_UPCOMING_COUNT]?.log.status === 'going';
+  const filter = (
+    <ChipGroup
+      label="Games to show"
+      options={FEED_FILTER_OPTIONS}
+      value={excludesUpcoming}
+      onChange={setExcludesUpcoming}
+    />
+  );
   const hasFollowees = Boolean(useFolloweeIds().data?.length);
   const emptyState = (
     <EmptyState
@@ -32,7 +49,14 @@ export function FeedList({
       <Button variant="link" label="Log a game of your own" onPress={onLogGame} />
     </EmptyState>
   );
-  return <TimelineList timeline={timeline} emptyState={emptyState} {...links} />;
+  return (
+    <TimelineList
+      timeline={timeline}
+      header={hasManyUpcoming || excludesUpcoming ? filter : undefined}
+      emptyState={emptyState}
+      {...links}
+    />
+  );
 }
 
 export function UserLogList({ userId, ...props }: TimelineLinks & { userId: string; header: ReactElement }) {

@@ -41,7 +41,7 @@ function useTimeline<Cursor>(
   };
 }
 
-export function useFeed(): Timeline {
+export function useFeed(excludesUpcoming: boolean): Timeline {
   const { queryClient } = useSession();
   const { loadFeedPage } = useTimelineLoader();
   const snapshot = useQuery<TimelineItem[]>({
@@ -49,12 +49,12 @@ export function useFeed(): Timeline {
     queryKey: FEED_SNAPSHOT_KEY,
     queryFn: skipToken,
   });
-  const timeline = useTimeline<TimelineSource[]>('feed', async (sources) => {
-    const page = await loadFeedPage(sources);
-    if (!sources) queryClient.setQueryData(FEED_SNAPSHOT_KEY, page.items);
+  const timeline = useTimeline<TimelineSource[]>(excludesUpcoming ? 'past feed' : 'feed', async (sources) => {
+    const page = await loadFeedPage(sources, excludesUpcoming);
+    if (!sources && !excludesUpcoming) queryClient.setQueryData(FEED_SNAPSHOT_KEY, page.items);
     return page;
   });
-  return { ...timeline, data: timeline.data ?? snapshot.data };
+  return excludesUpcoming ? timeline : { ...timeline, data: timeline.data ?? snapshot.data };
 }
 
 export function useUserLogs(userId: string): Timeline {

@@ -2,6 +2,7 @@ import {
   compareStrings,
   groupBy,
   isDefined,
+  joinTeamNames,
   normalizeText,
   removeDuplicates,
   STAT_COLUMNS,
@@ -36,7 +37,7 @@ export function listTableColumns(players: readonly SeenPlayer[]): StatColumn[] {
 export function sortPlayers(players: readonly SeenPlayer[], { key, isAscending }: PlayerSort): SeenPlayer[] {
   const direction = isAscending ? 1 : -1;
   if (isTextSortKey(key)) {
-    return [...groupBy(players, (player) => (key === 'name' ? player.name : player.team.name))]
+    return [...groupBy(players, (player) => (key === 'name' ? player.name : joinTeamNames(player)))]
       .map(([text, group]) => ({ text: normalizeText(text), group }))
       .sort((left, right) => direction * compareStrings(left.text, right.text))
       .flatMap(({ group }) => group);

@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListBody } from '@/components/ui/scrolling';
 import { Text } from '@/components/ui/text';
 import { SearchField } from '@/components/ui/text-field';
-import { filterBySearch, type Passport, type SeenPlayer, type StatColumn } from '@/entities';
+import { filterBySearch, joinTeamNames, type Passport, type SeenPlayer, type StatColumn } from '@/entities';
 import { formatCount, formatNumber, joinWithDots } from '@/lib/format';
 
 import type { PassportLinks } from '../../links';
@@ -67,7 +67,7 @@ function PlayerRow({
       role="button"
       aria-label={joinWithDots(
         player.name,
-        player.team.name,
+        joinTeamNames(player),
         formatCount(player.games, 'game'),
         formatStats(player.stats, columns, 'name'),
       )}
@@ -78,7 +78,7 @@ function PlayerRow({
         <Text variant="label" tone="strong">
           {player.name}
         </Text>
-        <Text variant="caption">{player.team.name}</Text>
+        <Text variant="caption">{joinTeamNames(player)}</Text>
       </View>
       <StatCell value={player.games} isEmphasized={sortKey === 'games'} />
       {columns.map(({ key }) => (
@@ -115,7 +115,7 @@ export function PlayersTable({ passport, links }: { passport: Passport; links: P
   const rows = useMemo(
     () =>
       sortPlayers(
-        filterBySearch(players, deferredQuery, ({ name, team }) => `${name} ${team.name}`),
+        filterBySearch(players, deferredQuery, (player) => `${player.name} ${joinTeamNames(player)}`),
         sort,
       ),
     [players, deferredQuery, sort],

@@ -74,7 +74,7 @@ export function PassportOverview({
       {pendingBoxScoreCount > 0 && (
         <Notice
           icon={Info}
-          message={`Players from ${formatCount(pendingBoxScoreCount, 'game')} will be added once they download.`}
+          message={`Players from ${formatCount(pendingBoxScoreCount, 'game')} will be added when syncing finishes.`}
         />
       )}
       {hasGames ? (

@@ -4,7 +4,7 @@ import {
   findBestAppearance,
   listAppearances,
   listSeenTeams,
-  removeDuplicates,
+  joinTeamNames,
   STAT_COLUMNS,
   type AttendedGame,
   type Passport,
@@ -33,7 +33,7 @@ export function PlayerPage({
   const games = appearances.map(({ game }) => game);
   const getGameDetail = (game: AttendedGame) =>
     formatStats(appearances[games.indexOf(game)]?.stats ?? {}, columns, 'abbreviation') || undefined;
-  const teams = removeDuplicates(player.lines.map((line) => line.teamId)).flatMap((teamId) => {
+  const teams = player.teams.flatMap(({ id: teamId }) => {
     const teamGames = appearances
       .filter((appearance) => appearance.teams.some(({ id }) => id === teamId))
       .map(({ game }) => game);
@@ -42,7 +42,7 @@ export function PlayerPage({
 
   return (
     <PageLayout games={games} links={links} getGameDetail={getGameDetail}>
-      <SubjectCard title={player.name} subtitle={joinWithDots(player.team.name, player.league.name)}>
+      <SubjectCard title={player.name} subtitle={joinWithDots(joinTeamNames(player), player.league.name)}>
         <FactRow
           facts={[
             { label: 'Games', value: player.games },
