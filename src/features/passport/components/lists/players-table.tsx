@@ -145,7 +145,7 @@ export function PlayersTable({ passport, links }: { passport: Passport; links: P
         key={`${leagueId} ${sort.key} ${sort.isAscending}`}
         data={rows}
         initialNumToRender={10}
-        windowSize={4}
+        windowSize={3}
         keyExtractor={(player) => player.playerId}
         renderItem={({ item }) => (
           <PlayerRow

@@ -28,7 +28,7 @@ function FirstGamePrompt({ onLogGame, onOpenFinder }: FirstGameActions) {
   return (
     <View className="gap-2">
       <Text variant="emphasis" className="pb-1 text-center">
-        Your passport is waiting for its first stamp
+        Your first stamp is waiting
       </Text>
       <Button label="Log your first game" onPress={onLogGame} />
       <Button variant="outline" icon={Images} label="Find games in your photos" onPress={onOpenFinder} />
