@@ -8,7 +8,6 @@ import { createRandomId, getOrInsert, indexById } from '@/entities';
 import { createStore } from '@/lib/store';
 import { createStore as createDatabase, get, set } from 'idb-keyval';
 
-import { readExif } from './read-exif';
 import { drawSamplePhoto, loadSamplePhotos } from './sample-photos';
 import type { SamplePhoto } from '../samples/sample-roll';
 
@@ -91,6 +90,8 @@ export function createBrowserCameraRoll(catalogue: CatalogueRepository) {
   }
 
   async function addFiles(files: File[]): Promise<void> {
+    // exifr reads `navigator.userAgent` on import, which throws when this entry runs on a phone.
+    const { readExif } = await import('./read-exif');
     const { venues } = await catalogue.getReferenceData();
     const photos = await Promise.all(
       files.map(async (file): Promise<AddedPhoto> => {
