@@ -25,7 +25,8 @@ export async function startNetworkProxy(recordTraffic = () => {}) {
 
     const upstream = sendRequest(
       url,
-      { method: request.method, headers: request.headers },
+      // Connections are not pooled, because the emulator may close one just as it is reused.
+      { method: request.method, headers: { ...request.headers, connection: 'close' }, agent: false },
       (upstreamResponse) => {
         if (isBackend) upstreamResponse.on('data', recordTraffic);
         response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers);
