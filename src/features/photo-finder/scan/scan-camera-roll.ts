@@ -61,7 +61,7 @@ function splitRange({ from, to }: TimeRange): TimeRange[] {
   return slices;
 }
 
-function throttle(action: () => unknown, intervalMs: number): () => void {
+function throttleAction(action: () => unknown, intervalMs: number): () => void {
   let lastRunAt = Date.now();
   return () => {
     if (Date.now() - lastRunAt < intervalMs) return;
@@ -80,8 +80,8 @@ export async function scanCameraRoll(options: ScanOptions): Promise<ScanProgress
   const counts = { totalCount: 0, scannedCount: 0, withoutLocationCount: 0, unreadableCount: 0 };
   const reportProgress = () => options.onProgress(getProgress());
   const matcher = createIncrementalMatcher(options.venues, options.catalogue, reportProgress);
-  const reportProgressThrottled = throttle(reportProgress, PROGRESS_INTERVAL_MS);
-  const saveCacheThrottled = throttle(cache.saveChanges, SAVE_INTERVAL_MS);
+  const reportProgressThrottled = throttleAction(reportProgress, PROGRESS_INTERVAL_MS);
+  const saveCacheThrottled = throttleAction(cache.saveChanges, SAVE_INTERVAL_MS);
 
   function getProgress(): ScanProgress {
     return { ...counts, failedScheduleCount: matcher.countFailedSchedules(), matches: matcher.listMatches() };
