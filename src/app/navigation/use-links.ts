@@ -19,11 +19,12 @@ export function useLinks() {
       if (navigation.isFocused()) navigation.push(...args);
     };
     const openTab = (screen: keyof TabParams) => navigation.navigate('Home', { screen }, { pop: true });
+    const openLog = (logId: string) => pushScreen('LogDetail', { logId });
 
     return {
       pushScreen,
       openTab,
-      openLog: (logId: string) => pushScreen('LogDetail', { logId }),
+      openLog,
       editLog: (gameId: string) => pushScreen('LogForm', { gameId }),
       openManualEntry: (defaults?: ManualGameDefaults) => pushScreen('ManualEntry', defaults),
       openUser: (userId: string) =>
@@ -31,7 +32,7 @@ export function useLinks() {
       getPassportLinks: (scope: PassportScope): PassportLinks => ({
         openList: (countKey) => pushScreen('PassportList', { ...scope, countKey }),
         openSubject: (kind, id) => pushScreen('PassportSubject', { ...scope, kind, id }),
-        openLog: (logId) => pushScreen('LogDetail', { logId }),
+        openLog,
         logAtVenue:
           scope.userId === session.userId ? (id) => pushScreen('Season', { kind: 'venue', id }) : undefined,
       }),

@@ -13,7 +13,7 @@ import { useOwnLogs, useSession } from '@/context/session-context';
 import { useUserById } from '@/context/user-queries';
 import { parseLogId, type Game } from '@/entities';
 import { CommentBox, CommentThread, useCommentDraft } from '@/features/comments';
-import { LogPrompts, LogSummary, useGameCache, useLogActions, useLogById } from '@/features/logs';
+import { LogPrompts, LogSummary, useLogActions, useLogById } from '@/features/logs';
 import { BoxScoreSection, useDeletionWarning } from '@/features/passport';
 import { TaggedPeople } from '@/features/people';
 import { FriendsAtGame } from '@/features/timeline';
@@ -22,6 +22,7 @@ import type { OwnLog } from '@/lib/logs/log-store';
 import type { ScreenProps } from '../navigation/routes';
 import { useDiscardGuard } from '../navigation/use-discard-guard';
 import { useLinks } from '../navigation/use-links';
+import { useOpenGame } from '../navigation/use-open-game';
 import { StackFrame } from '../screen-frame';
 
 const TITLE = 'Game log';
@@ -33,20 +34,9 @@ function LogAuthor({ userId }: { userId: string }) {
 }
 
 function OwnLogButton({ game }: { game: Game }) {
-  const { openLog, editLog } = useLinks();
-  const { cacheGame } = useGameCache();
-  const ownLog = useOwnLogs().logsByGameId.get(game.id);
-
-  function createLog(): void {
-    cacheGame(game);
-    editLog(game.id);
-  }
-
-  return ownLog ? (
-    <Button variant="outline" label="View your log" onPress={() => openLog(ownLog.log.id)} />
-  ) : (
-    <Button variant="outline" label="Log this game too" onPress={createLog} />
-  );
+  const openGame = useOpenGame();
+  const label = useOwnLogs().logsByGameId.has(game.id) ? 'View your log' : 'Log this game too';
+  return <Button variant="outline" label={label} onPress={() => openGame(game)} />;
 }
 
 function LogDetail({ logged, onDeleted }: { logged: OwnLog; onDeleted(): void }) {
@@ -63,15 +53,12 @@ function LogDetail({ logged, onDeleted }: { logged: OwnLog; onDeleted(): void })
   const isFirstRenderDone = useDeferredValue(true, false);
 
   async function confirmDeletion(): Promise<void> {
-    if (
-      !(await requestConfirmation({
-        title: 'Delete this log?',
-        message: describeDeletion(log),
-        confirmLabel: 'Delete',
-      }))
-    ) {
-      return;
-    }
+    const confirmation = {
+      title: 'Delete this log?',
+      message: describeDeletion(log),
+      confirmLabel: 'Delete',
+    };
+    if (!(await requestConfirmation(confirmation))) return;
     disableGuard();
     onDeleted();
     await deleteLog(game);

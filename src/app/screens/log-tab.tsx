@@ -6,12 +6,11 @@ import { Button } from '@/components/ui/button';
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { ScrollBody } from '@/components/ui/scrolling';
 import { Text } from '@/components/ui/text';
-import { useSession } from '@/context/session-context';
-import type { Game } from '@/entities';
 import { DayPicker } from '@/features/game-picker';
-import { LogPrompts, UpcomingAndRecentLogs, useGameCache } from '@/features/logs';
+import { LogPrompts, UpcomingAndRecentLogs } from '@/features/logs';
 
 import { useLinks } from '../navigation/use-links';
+import { useOpenGame } from '../navigation/use-open-game';
 import { ScreenFrame } from '../screen-frame';
 
 function Shortcut({
@@ -44,15 +43,7 @@ function Shortcut({
 
 export function LogTab() {
   const { pushScreen, openLog, editLog, openManualEntry } = useLinks();
-  const { logStore } = useSession();
-  const { cacheGame } = useGameCache();
-
-  function handlePickGame(game: Game): void {
-    const logged = logStore.state.getState().logsByGameId.get(game.id);
-    if (logged) return openLog(logged.log.id);
-    cacheGame(game);
-    editLog(game.id);
-  }
+  const openGame = useOpenGame();
 
   return (
     <ScreenFrame
@@ -76,7 +67,7 @@ export function LogTab() {
             onPress={() => pushScreen('SeasonSearch')}
           />
         </View>
-        <DayPicker onPickGame={handlePickGame} onEnterManually={openManualEntry} />
+        <DayPicker onPickGame={openGame} onEnterManually={openManualEntry} />
         <UpcomingAndRecentLogs onOpenLog={openLog} />
       </ScrollBody>
     </ScreenFrame>

@@ -1,4 +1,4 @@
-import { addDays, type CatalogueManifest, type League } from '@/entities';
+import { addDays, removeDuplicates, type CatalogueManifest, type League } from '@/entities';
 import { formatMonth, joinWithAnd } from '@/lib/format';
 
 /** Longer than any off-season, and shorter than an off-season plus a missing season. */
@@ -15,7 +15,7 @@ export function formatCoverage(manifest: CatalogueManifest, league: League): str
     } else if (lastDate > previous.lastDate) previous.lastDate = lastDate;
   }
   const labels = spans.map(({ firstDate, lastDate }) =>
-    [...new Set([firstDate, lastDate].map(formatMonth))].join(' to '),
+    removeDuplicates([firstDate, lastDate].map(formatMonth)).join(' to '),
   );
   return `${league.name}: ${joinWithAnd(labels) || 'no seasons yet'}`;
 }

@@ -4,14 +4,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { ChipGroup } from '@/components/ui/chips';
 import { Text } from '@/components/ui/text';
 import { useCatalogue } from '@/context/catalogue-context';
-import {
-  countGamesByYear,
-  getYear,
-  indexById,
-  type AttendedGame,
-  type League,
-  type PassportFilter,
-} from '@/entities';
+import { countGamesByYear, indexById, type AttendedGame, type League, type PassportFilter } from '@/entities';
 import { formatCount } from '@/lib/format';
 
 const MAX_BAR_HEIGHT = 40;
@@ -49,10 +42,7 @@ export function PassportFilters({ games, filter, onChange }: PassportFiltersProp
     filter.leagueId === undefined || league.id === filter.leagueId;
   const bars = countGamesByYear(games.filter(isInLeague));
   const maxCount = Math.max(1, ...bars.map(({ gameCount }) => gameCount));
-  if (
-    filter.year !== undefined &&
-    !games.some((game) => isInLeague(game) && getYear(game.date) === filter.year)
-  ) {
+  if (filter.year !== undefined && !bars.some(({ year }) => year === filter.year)) {
     bars.push({ year: filter.year, gameCount: 0 });
   }
   bars.sort((left, right) => left.year - right.year);
