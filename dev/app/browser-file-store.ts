@@ -6,22 +6,29 @@ import { createStore, del, get, keys, set } from 'idb-keyval';
 export function createBrowserFileStore(directoryName: string): FileStore {
   const store = createStore(`grandstamp-${directoryName}`, 'files');
   const urisByName = new Map<string, string>();
-  const readFile = async (name: string) => (await get<Uint8Array<ArrayBuffer>>(name, store)) ?? null;
+  const readContent = (name: string) => get<Blob | Uint8Array<ArrayBuffer>>(name, store);
+
+  function writeFile(name: string, content: Blob | Uint8Array): Promise<void> {
+    return set(name, content, store).catch((error: unknown) => {
+      throw new ServiceError('storage-full', `Failed to write ${name}`, error);
+    });
+  }
 
   return {
     listFiles: () => keys<string>(store),
-    readFile,
+    async readFile(name) {
+      const content = await readContent(name);
+      return content instanceof Blob ? new Uint8Array(await content.arrayBuffer()) : (content ?? null);
+    },
     async getFileUri(name) {
-      const bytes = await readFile(name);
-      return (
-        bytes &&
-        getOrInsert(urisByName, name, () => URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })))
+      const content = await readContent(name);
+      if (!content) return null;
+      return getOrInsert(urisByName, name, () =>
+        URL.createObjectURL(content instanceof Blob ? content : new Blob([content], { type: 'image/jpeg' })),
       );
     },
-    writeFile: (name, bytes) =>
-      set(name, bytes, store).catch((error: unknown) => {
-        throw new ServiceError('storage-full', `Failed to write ${bytes.length} bytes to ${name}`, error);
-      }),
+    writeFile,
+    copyFile: async (sourceUri, name) => writeFile(name, await (await fetch(sourceUri)).blob()),
     removeFile: (name) => del(name, store),
   };
 }

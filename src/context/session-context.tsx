@@ -5,7 +5,7 @@ import { SECOND_MS, type User } from '@/entities';
 import type { AccountSession } from '@/lib/account-session';
 import { useForegroundEffect } from '@/lib/hooks/use-foreground-effect';
 import { useStore } from '@/lib/hooks/use-store';
-import type { OwnLogsState } from '@/lib/logs/log-store';
+import type { OwnLogsState } from '@/lib/logs/own-logs';
 
 import { createRequiredContext } from './required-context';
 import { useIsOnline } from './services-context';

@@ -60,7 +60,7 @@ for (const mode of ['offline', 'stalled']) {
 
 test('a pending log and its photo survive a reload', async ({ openApp }) => {
   const { app, user } = await openFormThenDisconnect(openApp);
-  await app.attachPhotos([await createJpegFile('photo.jpg')]);
+  await app.attachPhotos([await createJpegFile('photo.jpg', { width: 4096, height: 3072 })]);
   await app.expectButtons('Remove photo 1');
   await saveLog(app);
   await app.page.reload();
@@ -68,7 +68,9 @@ test('a pending log and its photo survive a reload', async ({ openApp }) => {
   await expect(app.getByRole('img', 'Photo')).toBeVisible();
 
   app.setNetwork('online');
-  await expect.poll(() => listUserDocuments('photos', user.id)).toMatchObject([{ width: 640, height: 480 }]);
+  await expect
+    .poll(() => listUserDocuments('photos', user.id))
+    .toMatchObject([{ width: 2048, height: 1536 }]);
 });
 
 test('an offline deletion shows as waiting, then syncs', async ({ openApp }) => {

@@ -25,7 +25,10 @@ export function createMemoryFileStore() {
     files,
     listFiles: async () => [...files.keys()],
     readFile: async (name) => files.get(name) ?? null,
-    getFileUri: async (name) => (files.has(name) ? `memory://${name}` : null),
+    getFileUri: async (name) =>
+      files.has(name) ? `data:,${new TextDecoder().decode(files.get(name))}` : null,
+    /** The content of a source file is its URI. */
+    copyFile: async (sourceUri, name) => void files.set(name, new TextEncoder().encode(sourceUri)),
     writeFile: async (name, bytes) => void files.set(name, bytes),
     removeFile: async (name) => void files.delete(name),
   };
@@ -46,10 +49,10 @@ export function createMemoryMediaStore(maxFileCount = Infinity) {
   };
 }
 
-/** The URI "corrupt" fails to decode. */
+/** A URI that contains "corrupt" fails to decode. */
 export const stubImageTools = {
   async encodeImage(uri) {
-    if (uri === 'corrupt') throw new Error('Cannot decode image');
-    return { bytes: new TextEncoder().encode(uri), width: 640, height: 480 };
+    if (uri.includes('corrupt')) throw new Error('Cannot decode image');
+    return { bytes: new TextEncoder().encode(`encoded ${uri}`), width: 640, height: 480 };
   },
 };

@@ -37,7 +37,7 @@ async function openDevice(mediaStore = createMemoryMediaStore()) {
       {
         game: cachedGame,
         content: { ...createEmptyLogContent('attended'), ...content },
-        photoSources: photoUris.map((uri) => ({ uri })),
+        photoSources: photoUris.map((pickedUri) => ({ pickedUri })),
       },
     ]);
     await store.syncLogs();

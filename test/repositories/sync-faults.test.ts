@@ -93,7 +93,7 @@ async function applyRandomOperation(random, store, expected, note) {
     return store.deleteLog(game);
   }
   const photoIds = existing?.photoIds.slice(random.nextInteger(0, 1), 3) ?? [];
-  const photoSources = random.nextBoolean(0.4) ? [{ uri: note }] : [];
+  const photoSources = random.nextBoolean(0.4) ? [{ pickedUri: note }] : [];
   expected[game.id] = { note, photoCount: photoIds.length + photoSources.length };
   return store.saveLogs([
     {
@@ -127,7 +127,11 @@ test(`${OPERATION_COUNT} operations with a disconnect or crash in each sync lose
         ? random.nextInteger(0, MAX_FAULT_STEP)
         : random.nextInteger(MAX_FAULT_STEP, 60),
     );
-    if (kind === 'crash') app = await startApp(client, device);
+    if (kind === 'crash') {
+      app = await startApp(client, device);
+      // The app restarts offline, which completes the photo encoding and sends nothing.
+      await app.syncWithFault('disconnect', 0);
+    }
     expect(summarizeLogs(app.store.state.getState().logs.map(({ log }) => log))).toEqual(expected);
   }
   await app.store.syncLogs();

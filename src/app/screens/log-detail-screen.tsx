@@ -17,7 +17,7 @@ import { LogPrompts, LogSummary, useLogActions, useLogById } from '@/features/lo
 import { BoxScoreSection, useDeletionWarning } from '@/features/passport';
 import { TaggedPeople } from '@/features/people';
 import { FriendsAtGame } from '@/features/timeline';
-import type { OwnLog } from '@/lib/logs/log-store';
+import type { OwnLog } from '@/lib/logs/own-logs';
 
 import type { ScreenProps } from '../navigation/routes';
 import { useDiscardGuard } from '../navigation/use-discard-guard';

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { MAX_RATING } from '@/entities';
-import type { OwnLog } from '@/lib/logs/log-store';
+import type { OwnLog } from '@/lib/logs/own-logs';
 
 import { GameCard } from './game-card';
 

@@ -21,7 +21,6 @@ export function Thumbnail({ uri, size }: ThumbnailProps) {
         <Image
           source={{ uri }}
           accessibilityLabel="Photo"
-          recyclingKey={uri}
           cachePolicy="memory"
           style={dimensions}
           onError={() => setFailedUri(uri)}

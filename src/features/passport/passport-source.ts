@@ -9,7 +9,7 @@ import {
 } from '@/entities';
 import type { BoxScoresByGameId } from '@/lib/box-scores/box-score-codec';
 import { needsBoxScore } from '@/lib/box-scores/box-score-store';
-import type { OwnLog } from '@/lib/logs/log-store';
+import type { OwnLog } from '@/lib/logs/own-logs';
 import { memoizeLastCall } from '@/lib/memoize';
 
 const SHARED_LOG_PAGE_SIZE = 100;

@@ -1,10 +1,12 @@
 import { getErrorCode, type ServiceErrorCode, type Services } from '@/api/repositories/interfaces';
-import { toGameLog, type Game, type LogContent, type LogEdit, type LoggedGame } from '@/entities';
+import type { LogContent, LogEdit } from '@/entities';
 
 import type { LogReplica } from './log-replica';
 import type { Outbox } from './outbox';
-import { hasUnsentWrite, type OutboxEntry } from './outbox-entry';
-import type { PhotoFailure, PhotoFiles } from './photo-files';
+import { hasUnsentWrite, isReadyToSend, type OutboxEntry } from './outbox-entry';
+import { toLocalLog } from './own-logs';
+import type { PhotoFailure } from './photo-staging';
+import type { PhotoUploads } from './photo-uploads';
 
 const CONCURRENT_SEND_COUNT = 6;
 const REJECTION_CODES: ServiceErrorCode[] = [
@@ -15,14 +17,11 @@ const REJECTION_CODES: ServiceErrorCode[] = [
   'game-not-started',
 ];
 
-/** The `createdAt` and `updatedAt` of a log whose server timestamps have not been pulled yet. */
-export const UNKNOWN_TIMESTAMP = 0;
-
-export interface FlushContext extends Pick<Services, 'ownLogs' | 'connectivity'> {
+interface FlushContext extends Pick<Services, 'ownLogs' | 'connectivity'> {
   userId: string;
   outbox: Outbox;
   replica: LogReplica;
-  photoFiles: PhotoFiles;
+  uploads: PhotoUploads;
   reportPhotoFailures(failures: PhotoFailure[]): void;
 }
 
@@ -36,18 +35,8 @@ interface StepResult {
   error?: unknown;
 }
 
-export function toLocalLog(
-  userId: string,
-  game: Game,
-  content: LogContent,
-  stored: LoggedGame | undefined,
-): LoggedGame {
-  const createdAt = stored?.log.createdAt ?? UNKNOWN_TIMESTAMP;
-  return { game, log: toGameLog(userId, game, content, { createdAt, updatedAt: UNKNOWN_TIMESTAMP }) };
-}
-
 async function sendEdit(context: FlushContext, entry: OutboxEntry, edit: LogEdit): Promise<StepResult> {
-  const { photos, failures } = await context.photoFiles.uploadPhotos(entry.newPhotos);
+  const { photos, failures } = await context.uploads.uploadPhotos(entry.newPhotos);
   const addedPhotoIds = photos.map((photo) => photo.id);
   const content = await context.ownLogs.saveLog(context.userId, {
     game: entry.game,
@@ -79,7 +68,7 @@ async function runNextStep(context: FlushContext, entry: OutboxEntry): Promise<S
   }
   if (entry.edit) return sendEdit(context, entry, entry.edit);
 
-  await context.photoFiles.removeUploadedPhotos(entry.unusedPhotoIds);
+  await context.uploads.removePhotos(entry.unusedPhotoIds);
   return { entry, nextEntry: { ...entry, unusedPhotoIds: [] } };
 }
 
@@ -114,12 +103,12 @@ async function recordResults(
   );
 }
 
-/** Sends every entry that has not been rejected. Resolves to the first transient error, if any. */
+/** Sends every entry that is ready. Resolves to the first transient error, if any. */
 export async function flushOutbox(context: FlushContext): Promise<unknown> {
   const errorsByEntry = new Map<OutboxEntry, unknown>();
   do {
     const entries = [...context.outbox.getEntries().values()]
-      .filter((entry) => !entry.rejection && !errorsByEntry.has(entry))
+      .filter((entry) => isReadyToSend(entry) && !errorsByEntry.has(entry))
       .slice(0, CONCURRENT_SEND_COUNT);
     if (entries.length === 0) break;
 

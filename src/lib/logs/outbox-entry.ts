@@ -8,12 +8,25 @@ import {
   type Photo,
 } from '@/entities';
 
-/** The outstanding work for one game's log, in order: a deletion, an edit, then file removals. */
+/** An attached photo that still has its full size and its metadata. It is never uploaded. */
+export interface UnencodedPhoto {
+  id: string;
+  /** Absent for a picked file, whose original is staged. */
+  rollPhotoId?: string;
+  takenAt?: number;
+  /** How many times its encoding has started. */
+  attemptCount: number;
+}
+
+export type QueuedPhoto = UnencodedPhoto | Photo;
+
+/** The outstanding work for one game's log, in order: photo encoding, a deletion, an edit, then file removals. */
 export interface OutboxEntry {
   game: Game;
   deletesStoredLog: boolean;
   edit?: LogEdit;
-  /** Staged photos that `edit` adds. */
+  /** Photos that `edit` adds. Each moves to `newPhotos` once its encoded file is staged. */
+  unencodedPhotos: UnencodedPhoto[];
   newPhotos: Photo[];
   /** Photos to remove from the MediaStore. */
   unusedPhotoIds: string[];
@@ -21,8 +34,16 @@ export interface OutboxEntry {
   rejection?: ServiceErrorCode;
 }
 
+export function createEmptyEntry(game: Game): OutboxEntry {
+  return { game, deletesStoredLog: false, unencodedPhotos: [], newPhotos: [], unusedPhotoIds: [] };
+}
+
 export function hasUnsentWrite(entry: OutboxEntry): boolean {
   return entry.deletesStoredLog || entry.edit !== undefined;
+}
+
+export function isReadyToSend(entry: OutboxEntry): boolean {
+  return !entry.rejection && entry.unencodedPhotos.length === 0;
 }
 
 /** Returns the id of every photo of one log that may be in the MediaStore. */
@@ -40,16 +61,17 @@ export function appendEdit(
   queued: OutboxEntry | undefined,
   game: Game,
   edit: LogEdit,
-  photos: Photo[],
+  photos: UnencodedPhoto[],
 ): OutboxEntry {
+  const previous = queued ?? createEmptyEntry(game);
+  const isKept = ({ id }: QueuedPhoto) => !edit.removedPhotoIds.includes(id);
   return {
     game,
-    deletesStoredLog: queued?.deletesStoredLog === true && !queued.rejection,
-    edit: combineLogEdits(queued?.edit, edit),
-    newPhotos: [...(queued?.newPhotos ?? []), ...photos].filter(
-      ({ id }) => !edit.removedPhotoIds.includes(id),
-    ),
-    unusedPhotoIds: queued?.unusedPhotoIds ?? [],
+    deletesStoredLog: previous.deletesStoredLog && !previous.rejection,
+    edit: combineLogEdits(previous.edit, edit),
+    unencodedPhotos: [...previous.unencodedPhotos.filter(isKept), ...photos],
+    newPhotos: previous.newPhotos.filter(isKept),
+    unusedPhotoIds: previous.unusedPhotoIds,
   };
 }
 
@@ -58,5 +80,30 @@ export function appendDeletion(
   game: Game,
   stored: LoggedGame | undefined,
 ): OutboxEntry {
-  return { game, deletesStoredLog: true, newPhotos: [], unusedPhotoIds: listKnownPhotoIds(stored, queued) };
+  return {
+    ...createEmptyEntry(game),
+    deletesStoredLog: true,
+    unusedPhotoIds: listKnownPhotoIds(stored, queued),
+  };
+}
+
+export function countEncodingAttempt(entry: OutboxEntry, photoId: string): OutboxEntry {
+  const unencodedPhotos = entry.unencodedPhotos.map((photo) =>
+    photo.id === photoId ? { ...photo, attemptCount: photo.attemptCount + 1 } : photo,
+  );
+  return { ...entry, unencodedPhotos };
+}
+
+/** Replaces an unencoded photo with `encoded`, or drops it from the edit if `encoded` is undefined. */
+export function resolveUnencodedPhoto(
+  entry: OutboxEntry,
+  photoId: string,
+  encoded: Photo | undefined,
+): OutboxEntry {
+  const { edit } = entry;
+  if (!edit || !entry.unencodedPhotos.some(({ id }) => id === photoId)) return entry;
+  const unencodedPhotos = entry.unencodedPhotos.filter(({ id }) => id !== photoId);
+  if (encoded) return { ...entry, unencodedPhotos, newPhotos: [...entry.newPhotos, encoded] };
+  const addedPhotoIds = edit.addedPhotoIds.filter((id) => id !== photoId);
+  return { ...entry, unencodedPhotos, edit: { ...edit, addedPhotoIds } };
 }

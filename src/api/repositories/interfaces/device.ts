@@ -12,6 +12,8 @@ export interface FileStore {
   getFileUri(name: string): Promise<string | null>;
   /** Rejects with `storage-full` if the file cannot be written. */
   writeFile(name: string, bytes: Uint8Array): Promise<void>;
+  /** Copies a local file into the store. Rejects with `storage-full` if the copy cannot be written. */
+  copyFile(sourceUri: string, name: string): Promise<void>;
   /** Succeeds if the file does not exist. */
   removeFile(name: string): Promise<void>;
 }
@@ -33,8 +35,9 @@ export interface EncodedImage {
 }
 
 export interface ImageTools {
-  /** Opens the system picker and resolves to the selected URIs. `maxCount` must be at least 1. */
+  /** Opens the system picker and resolves to temporary copies of the selection. `maxCount` must be at least 1. */
   pickImages(maxCount: number): Promise<string[]>;
+  removePickedImage(uri: string): void;
   /** Returns an upright JPEG without metadata, downscaled to `MAX_PHOTO_EDGE_PX`. */
   encodeImage(uri: string): Promise<EncodedImage>;
 }

@@ -27,7 +27,7 @@ export interface BackendServices {
 
 export interface DeviceServices {
   storage: KeyValueStorage;
-  /** Encoded photos of queued logs. The system must not purge it. */
+  /** The photos of queued logs. The system must not purge it. */
   stagedPhotos: FileStore;
   /** Photo Finder location caches. It must be excluded from backups. */
   scanCache: FileStore;

@@ -8,7 +8,7 @@ import { useServices } from '@/context/services-context';
 import { useSession } from '@/context/session-context';
 import { commentBodySchema, createRandomId, type Comment, type GameLog } from '@/entities';
 import { useForm } from '@/lib/hooks/use-form';
-import { UNKNOWN_TIMESTAMP } from '@/lib/logs/flush-outbox';
+import { UNKNOWN_TIMESTAMP } from '@/lib/logs/own-logs';
 
 const COMMENTS_KEY = 'comments';
 const PAGE_SIZE = 30;

@@ -7,7 +7,7 @@ import { LogBadges } from '@/components/commons/log-card';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import type { OwnLog } from '@/lib/logs/log-store';
+import type { OwnLog } from '@/lib/logs/own-logs';
 
 import { PhotoGallery } from './photo-gallery';
 
@@ -24,7 +24,7 @@ export function LogSummary({ logged }: { logged: OwnLog }) {
           <Text className="flex-1">{log.seat}</Text>
         </View>
       )}
-      {log.photoIds.length > 0 && <PhotoGallery logged={logged} />}
+      {log.photoIds.length > 0 && <PhotoGallery log={log} />}
       {log.note !== undefined && (
         <View className="rounded-lg border border-paper-line bg-paper p-4">
           <Text selectable tone="strong">

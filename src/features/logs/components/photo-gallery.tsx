@@ -2,26 +2,18 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Thumbnail } from '@/components/commons/thumbnail';
-import type { OwnLog } from '@/lib/logs/log-store';
+import type { GameLog } from '@/entities';
 
 import { PhotoViewer } from './photo-viewer';
-import { usePhotoUrl } from '../hooks/use-photos';
+import { usePhotoUrl } from '../hooks/use-photo-url';
 
 export const THUMBNAIL_SIZE = 82;
 
-export function StoredThumbnail({
-  userId,
-  photoId,
-  isPending,
-}: {
-  userId: string;
-  photoId: string;
-  isPending?: boolean;
-}) {
-  return <Thumbnail uri={usePhotoUrl(userId, photoId, isPending)} size={THUMBNAIL_SIZE} />;
+export function StoredThumbnail({ userId, photoId }: { userId: string; photoId: string }) {
+  return <Thumbnail uri={usePhotoUrl(userId, photoId)} size={THUMBNAIL_SIZE} />;
 }
 
-export function PhotoGallery({ logged: { log, isPending } }: { logged: OwnLog }) {
+export function PhotoGallery({ log }: { log: GameLog }) {
   const [openIndex, setOpenIndex] = useState<number>();
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -33,7 +25,7 @@ export function PhotoGallery({ logged: { log, isPending } }: { logged: OwnLog })
           onPress={() => setOpenIndex(index)}
           className="active:opacity-60"
         >
-          <StoredThumbnail userId={log.userId} photoId={photoId} isPending={isPending} />
+          <StoredThumbnail userId={log.userId} photoId={photoId} />
         </Pressable>
       ))}
       {openIndex !== undefined && (

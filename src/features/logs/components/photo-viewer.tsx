@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import type { GameLog } from '@/entities';
 
-import { usePhotoUrl } from '../hooks/use-photos';
+import { usePhotoUrl } from '../hooks/use-photo-url';
 
 function PhotoPage({ userId, photoId }: { userId: string; photoId: string }) {
   const { width, height } = useWindowDimensions();

@@ -14,7 +14,7 @@ import type { Form } from '@/lib/hooks/use-form';
 
 import { StoredThumbnail, THUMBNAIL_SIZE } from './photo-gallery';
 import type { LogFormValues } from '../hooks/use-log-editor';
-import { usePhotoPicker } from '../hooks/use-photos';
+import { usePhotoPicker } from '../hooks/use-photo-picker';
 
 function RemovablePhoto({
   index,

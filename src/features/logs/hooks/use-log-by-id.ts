@@ -5,7 +5,7 @@ import { useServices } from '@/context/services-context';
 import { useOwnLogs, useSession } from '@/context/session-context';
 import { parseLogId, type LoggedGame } from '@/entities';
 import { useStore } from '@/lib/hooks/use-store';
-import type { OwnLog } from '@/lib/logs/log-store';
+import type { OwnLog } from '@/lib/logs/own-logs';
 import { findCachedFeedItem, FOLLOW_DEPENDENT_KEY } from '@/lib/shared-queries';
 
 /** Reads the user's own log from the device, and any other from the server. `data` is null if it is gone or private. */

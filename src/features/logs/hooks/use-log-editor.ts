@@ -113,7 +113,7 @@ export function useLogEditor(game: Game | undefined, manualDefaults: ManualGameD
             game: validGame,
             content,
             baseContent: existingContent,
-            photoSources: logForm.values.newPhotoUris.map((uri) => ({ uri })),
+            photoSources: logForm.values.newPhotoUris.map((pickedUri) => ({ pickedUri })),
           },
         ]);
         onSaved(getLogId(userId, gameId));

@@ -5,7 +5,7 @@ import { useSession } from '@/context/session-context';
 import { removeDuplicates } from '@/entities';
 import { formatCount, joinWithAnd } from '@/lib/format';
 import { useStore } from '@/lib/hooks/use-store';
-import type { PhotoFailure } from '@/lib/logs/photo-files';
+import type { PhotoFailure } from '@/lib/logs/photo-staging';
 
 const FAILURE_REASONS: Record<PhotoFailure, string> = {
   unreadable: "a file couldn't be read",

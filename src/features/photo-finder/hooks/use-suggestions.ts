@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
 import { useFeedback } from '@/context/feedback-context';
-import { useServices } from '@/context/services-context';
 import { useOwnLogs, useSession } from '@/context/session-context';
 import { buildSuggestionGroups, type Game, type GameMatch, type MatchedPhoto } from '@/entities';
 
@@ -19,7 +18,6 @@ export interface AcceptedSuggestion {
 export type Suggestions = ReturnType<typeof useSuggestions>;
 
 export function useSuggestions({ status, progress: { matches } }: ScanState) {
-  const { cameraRoll } = useServices();
   const { logStore } = useSession();
   const { logsByGameId } = useOwnLogs();
   const { showError } = useFeedback();
@@ -45,7 +43,7 @@ export function useSuggestions({ status, progress: { matches } }: ScanState) {
       return logStore.addGames(
         accepted.map(({ game, photos }) => ({
           game,
-          photoSources: photos?.map(({ id, takenAt }) => ({ uri: cameraRoll.getUri(id), takenAt })),
+          photoSources: photos?.map(({ id, takenAt }) => ({ rollPhotoId: id, takenAt })),
         })),
       );
     },

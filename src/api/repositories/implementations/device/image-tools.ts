@@ -10,7 +10,7 @@ const JPEG_QUALITY = 0.8;
 /** Access to the files that the picker and the manipulator leave in the cache directory. */
 export interface TemporaryFiles {
   readFile(uri: string): Promise<Uint8Array>;
-  /** Ignores a URI that is not a temporary file, such as a camera-roll asset. */
+  /** Ignores a URI that is not an existing temporary file. */
   removeFile(uri: string): void;
 }
 
@@ -35,8 +35,6 @@ async function encodeImage(uri: string, files: TemporaryFiles): Promise<EncodedI
     const saved = await (resized ?? original).saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     const bytes = await files.readFile(saved.uri);
     files.removeFile(saved.uri);
-    // The picker's copy still contains the EXIF location.
-    files.removeFile(uri);
     return { bytes, width: saved.width, height: saved.height };
   } finally {
     resized?.release();
@@ -46,5 +44,5 @@ async function encodeImage(uri: string, files: TemporaryFiles): Promise<EncodedI
 }
 
 export function createImageTools(files: TemporaryFiles): ImageTools {
-  return { pickImages, encodeImage: (uri) => encodeImage(uri, files) };
+  return { pickImages, removePickedImage: files.removeFile, encodeImage: (uri) => encodeImage(uri, files) };
 }

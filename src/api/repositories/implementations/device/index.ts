@@ -10,7 +10,9 @@ import type { DeviceServices } from '../../interfaces';
 const cacheFiles: TemporaryFiles = {
   readFile: (uri) => new File(uri).bytes(),
   removeFile(uri) {
-    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+    if (!uri.startsWith(Paths.cache.uri)) return;
+    const file = new File(uri);
+    if (file.exists) file.delete();
   },
 };
 
