@@ -317,6 +317,10 @@ service cloud.firestore {
 
     match /passports/{userId} {
       allow get: if isActiveUser() && canViewUser(userId);
+
+      match /gameLists/{index} {
+        allow read: if isActiveUser() && canViewUser(userId);
+      }
     }
 
     match /notifications/{notificationId} {

@@ -1,18 +1,19 @@
 import { randomBytes } from 'node:crypto';
 
-import { beforeAll, beforeEach, expect, test } from '@jest/globals';
+import { beforeAll, beforeEach, describe, expect, test } from '@jest/globals';
 
-import { createRandomId, getAccoladeKey, tallyPassport } from '@/entities';
+import { createRandomId, decodeSchedule, getAccoladeKey, tallyPassport } from '@/entities';
 
 import { requireIndexes } from './index-guard';
 import { seedCatalogue } from '../../catalogue/seed/seed-catalogue';
 import { generateSampleCatalogue } from '../../dev/samples/sample-seasons';
 import { createLogs } from '../../dev/tools/admin';
+import { addGameListWrites } from '../../functions/src/passport/game-lists';
 import { refreshAllPassports } from '../../functions/src/passport/refresh-all-passports';
 import { refreshPassport } from '../../functions/src/passport/refresh-passport';
 import { addTallyWrites, readTally } from '../../functions/src/passport/tally-state';
 import { createIsolatedProject } from '../support/backend';
-import { buildLog } from '../support/builders';
+import { buildGame, buildLog } from '../support/builders';
 
 const { db } = createIsolatedProject();
 const catalogue = generateSampleCatalogue({
@@ -39,6 +40,17 @@ function deleteLog(game) {
   return db.doc(`gameLogs/${userId}_${game.id}`).delete();
 }
 
+async function listSharedGameIds() {
+  const lists = await db.collection(`passports/${userId}/gameLists`).get();
+  return lists.docs.flatMap((list) => decodeSchedule(list.get('json'))).map(({ id }) => id);
+}
+
+async function writeGameLists(listedGames, storedChecksums) {
+  const batch = db.batch();
+  const checksums = addGameListWrites(db, batch, userId, listedGames, storedChecksums);
+  return { checksums, writeCount: (await batch.commit()).length };
+}
+
 async function expectStoredPassport(attendedGames) {
   const expected = tallyPassport({
     ...catalogue,
@@ -48,6 +60,7 @@ async function expectStoredPassport(attendedGames) {
   });
   const accolades = await db.collection('accolades').where('userId', '==', userId).get();
   expect((await db.doc(`passports/${userId}`).get()).data()).toMatchObject(expected.counts);
+  expect(await listSharedGameIds()).toEqual(expected.games.map(({ game }) => game.id));
   expect(Object.fromEntries(accolades.docs.map((document) => [document.id, document.data()]))).toEqual(
     Object.fromEntries(
       expected.accolades.map((accolade) => [
@@ -110,7 +123,7 @@ test('a tally larger than one document is stored in parts', async () => {
   expect((await readTally(db, userId)).state).toEqual(state);
 });
 
-test('the counts that others see exclude manual games', async () => {
+test('the counts and games that others see exclude manual games', async () => {
   const manualGame = { ...games[1], id: `manual_${userId}_1`, source: 'manual' };
   await db.doc(`games/${manualGame.id}`).set(manualGame);
   await createLogs(db, userId, [games[0], manualGame]);
@@ -118,6 +131,35 @@ test('the counts that others see exclude manual games', async () => {
   expect((await db.doc(`passports/${userId}`).get()).data()).toMatchObject({
     games: 2,
     sharedCounts: { games: 1 },
+  });
+  expect(await listSharedGameIds()).toEqual([games[0].id]);
+});
+
+test('a format 1 passport gets its whole game list on its next change', async () => {
+  await createLogs(db, userId, games.slice(0, 2));
+  const entry = { log: buildLog(games[0], { userId }), game: games[0], playerIds: [] };
+  const batch = db.batch();
+  addTallyWrites(db, batch, userId, {
+    parts: [],
+    state: { entriesByGameId: { [games[0].id]: entry }, accoladesById: {} },
+  });
+  await batch.commit();
+  await deliverEvent(games[1]);
+  expect((await listSharedGameIds()).sort()).toEqual([games[0].id, games[1].id].sort());
+});
+
+describe('game lists of 1,001 games', () => {
+  const listedGames = Array.from({ length: 1001 }, (_, index) => buildGame({ id: `g${index}` }));
+
+  test('a later game rewrites only the last list', async () => {
+    const { checksums } = await writeGameLists(listedGames);
+    expect((await writeGameLists([...listedGames, buildGame()], checksums)).writeCount).toBe(1);
+  });
+
+  test('a list that becomes empty is deleted', async () => {
+    const { checksums } = await writeGameLists(listedGames);
+    await writeGameLists(listedGames.slice(1), checksums);
+    expect(await listSharedGameIds()).toHaveLength(1000);
   });
 });
 

@@ -130,6 +130,7 @@ const CASES = [
     allowed: { get: VIEWERS },
     writes: { create: { 'passports/stranger': { games: 100 } } },
   },
+  { path: 'passports/owner/gameLists/0', allowed: { get: VIEWERS, list: VIEWERS } },
   {
     path: 'notifications/existing',
     filters: { userId: 'owner' },

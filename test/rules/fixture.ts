@@ -145,6 +145,7 @@ export const DOCUMENTS = {
   'accolades/existing': { userId: 'owner', source: 'provider' },
   'accolades/manual': { userId: 'owner', source: 'manual' },
   'passports/owner': { games: 2 },
+  'passports/owner/gameLists/0': { json: '[]' },
   'notifications/existing': { userId: 'owner', actorId: 'follower', kind: 'follow', read: false, ...CREATED },
   'prefs/owner': { hiddenTagLogIds: [], hiddenTagOwnerIds: [] },
 };

@@ -21,6 +21,7 @@ const SHARED_PATHS = [
   'comments/existing',
   'accolades/existing',
   'passports/owner',
+  'passports/owner/gameLists/0',
 ];
 
 test.each(SHARED_PATHS)('a switch to Followers only hides %s at once', async (path) => {

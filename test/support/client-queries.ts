@@ -7,6 +7,8 @@ export const QUERY_ARGUMENTS = {
   buildTimelineQuery: [AUTHOR_IDS, { startAt: 1, id: 'a' }, 20],
   buildTaggedLogsQuery: ['owner', { startAt: 1, id: 'a' }, 20],
   buildGameLogsQuery: ['past', AUTHOR_IDS],
+  buildSpecialLogsQuery: ['stranger'],
+  buildGameListsQuery: ['stranger'],
   buildAccoladesQuery: ['stranger'],
   buildUserSearchQuery: ['a'],
   buildFollowersQuery: ['owner'],

@@ -16,6 +16,7 @@ import {
 import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 
 import { tryConditionalWrite } from '../write-conflict';
+import { addGameListWrites } from './game-lists';
 import { addTallyWrites, getTallyRef, readTally, type TallyEntry, type TallyState } from './tally-state';
 
 const CHANGE_BATCH_SIZE = 200;
@@ -106,14 +107,15 @@ export async function applyQueuedChanges(db: Firestore, userId: string): Promise
   const entries = Object.values(entriesByGameId);
   const passport = tallyEntries(entries, reference);
   // Other users cannot read manual games, so the counts that they see exclude them.
-  const sharedCounts = tallyEntries(
-    entries.filter(({ game }) => game.source === 'provider'),
-    reference,
-  ).counts;
+  const sharedEntries = entries.filter(({ game }) => game.source === 'provider');
+  const shared = sharedEntries.length === entries.length ? passport : tallyEntries(sharedEntries, reference);
+  const sharedGames = shared.games.map(({ game }) => game).filter((game) => game.source === 'provider');
 
-  const batch = db.batch().set(db.collection('passports').doc(userId), { ...passport.counts, sharedCounts });
+  const batch = db.batch();
+  batch.set(db.collection('passports').doc(userId), { ...passport.counts, sharedCounts: shared.counts });
+  const gameListChecksums = addGameListWrites(db, batch, userId, sharedGames, state.gameListChecksums);
   const accoladesById = addAccoladeWrites(db, batch, userId, passport.accolades, state.accoladesById);
-  addTallyWrites(db, batch, userId, { parts, state: { entriesByGameId, accoladesById } });
+  addTallyWrites(db, batch, userId, { parts, state: { entriesByGameId, accoladesById, gameListChecksums } });
   for (const change of changes.docs) batch.delete(change.ref);
   await tryConditionalWrite(batch.commit());
 }

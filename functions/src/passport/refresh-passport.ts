@@ -16,7 +16,7 @@ export interface PassportChange {
 
 export async function deletePassportData(db: Firestore, userId: string): Promise<void> {
   await db.recursiveDelete(getTallyRef(db, userId));
-  await db.collection('passports').doc(userId).delete();
+  await db.recursiveDelete(db.collection('passports').doc(userId));
   await deleteQueryResults(db.collection('accolades').where('userId', '==', userId));
 }
 

@@ -17,6 +17,8 @@ export interface TallyState {
   entriesByGameId: Record<string, TallyEntry>;
   /** The JSON of each stored accolade, by document id. */
   accoladesById: Record<string, string>;
+  /** The checksum of each stored game list. Absent in Firestore format 1. */
+  gameListChecksums?: number[];
 }
 
 export interface StoredTally {

@@ -79,7 +79,7 @@ export function UserPassportScreen({ route }: ScreenProps<'UserPassport'>) {
 export function PassportListScreen({ route }: ScreenProps<'PassportList'>) {
   const { countKey, ...scope } = route.params;
   const links = useLinks().getPassportLinks(scope);
-  const passport = usePassport(scope);
+  const passport = usePassport(scope, { requiresPlayers: countKey === 'players' });
   const subtitle =
     passport.data &&
     joinWithDots(formatPassportCount(passport.data.filtered.counts, countKey), passport.data.filterLabel);
@@ -95,7 +95,7 @@ export function PassportListScreen({ route }: ScreenProps<'PassportList'>) {
 export function PassportSubjectScreen({ route }: ScreenProps<'PassportSubject'>) {
   const { kind, id, ...scope } = route.params;
   const links = useLinks().getPassportLinks(scope);
-  const passport = usePassport(scope);
+  const passport = usePassport(scope, { requiresPlayers: kind === 'player' });
   return (
     <StackFrame title={SUBJECT_TITLES[kind]} subtitle={passport.data?.filterLabel}>
       <AsyncContent result={passport}>

@@ -1,9 +1,14 @@
-import type { Services } from '@/api/repositories/interfaces';
+import type { Services, SharedCounts } from '@/api/repositories/interfaces';
 import {
+  getLogId,
+  indexById,
   tallyLoggedGames,
   tallyPassport,
+  type Accolade,
+  type Game,
   type GameLog,
   type Passport,
+  type PassportLog,
   type PlayerLine,
   type ReferenceIndex,
 } from '@/entities';
@@ -23,6 +28,13 @@ export interface PassportSource {
   privateGameCount: number;
 }
 
+/** What another user's passport is computed from, except box scores. */
+interface SharedAttendance extends SharedCounts {
+  logs: PassportLog[];
+  games: Game[];
+  accolades: Accolade[];
+}
+
 /** Memoized at module level, so that every mounted screen shares one tally. */
 export const tallyOwnPassport = memoizeLastCall(
   (logs: OwnLog[], boxScores: BoxScoresByGameId, reference: ReferenceIndex): PassportSource => {
@@ -37,31 +49,54 @@ export const tallyOwnPassport = memoizeLastCall(
   },
 );
 
-export async function fetchSharedPassport(
-  { sharedLogs, catalogue }: Services,
-  userId: string,
-  reference: ReferenceIndex,
-  privateGameCount: number,
-): Promise<PassportSource> {
+/** A passport in Firestore format 1 has no game lists until its next change, so its logs are read instead. */
+async function fetchAttendedGames({ sharedLogs, catalogue }: Services, userId: string): Promise<Game[]> {
+  const listedGames = await sharedLogs.listAttendedGames(userId);
+  if (listedGames.length > 0) return listedGames;
+
   const logs: GameLog[] = [];
   let page: GameLog[];
   do {
     page = await sharedLogs.listTimeline([userId], logs.at(-1), SHARED_LOG_PAGE_SIZE);
     logs.push(...page);
   } while (page.length === SHARED_LOG_PAGE_SIZE);
-
-  const gameIds = logs.filter(needsBoxScore).map((log) => log.gameId);
-  const [games, playerLines, accolades] = await Promise.all([
-    catalogue.getGames(gameIds),
-    catalogue.getPlayerLines(gameIds),
-    sharedLogs.listAccolades(userId),
-  ]);
-  // The server's accolades are used, because they account for the owner's private games.
-  const allTime = { ...tallyPassport({ ...reference, logs, games, playerLines }), accolades };
-  return {
-    allTime,
-    playerLines,
-    pendingBoxScoreCount: 0,
-    privateGameCount,
-  };
+  return catalogue.getGames(logs.filter((log) => log.status === 'attended').map((log) => log.gameId));
 }
+
+export async function fetchSharedAttendance(
+  services: Services,
+  userId: string,
+  sharedCounts: SharedCounts,
+): Promise<SharedAttendance> {
+  const [games, specialLogs, accolades] = await Promise.all([
+    fetchAttendedGames(services, userId),
+    services.sharedLogs.listSpecialLogs(userId),
+    services.sharedLogs.listAccolades(userId),
+  ]);
+  // The passport shows a log's content only for a special moment.
+  const specialLogsById = indexById(specialLogs);
+  const logs = games.map((game): PassportLog => {
+    const id = getLogId(userId, game.id);
+    return specialLogsById.get(id) ?? { id, gameId: game.id, status: 'attended', isSpecial: false };
+  });
+  return { ...sharedCounts, logs, games, accolades };
+}
+
+/** Until `playerLines` have been downloaded, the player count is the server's. */
+export const tallySharedPassport = memoizeLastCall(
+  (
+    { logs, games, accolades, counts, privateGameCount }: SharedAttendance,
+    playerLines: PlayerLine[] | undefined,
+    reference: ReferenceIndex,
+  ): PassportSource => {
+    const passport = tallyPassport({ ...reference, logs, games, playerLines: playerLines ?? [] });
+    const players = playerLines ? passport.counts.players : counts.players;
+    return {
+      // The server's accolades are used, because they account for the owner's private games.
+      allTime: { ...passport, accolades, counts: { ...passport.counts, players } },
+      playerLines: playerLines ?? [],
+      pendingBoxScoreCount: playerLines ? 0 : games.length,
+      privateGameCount,
+    };
+  },
+);

@@ -8,5 +8,5 @@ export interface CatalogueRepository {
   getVenueSchedule(venueId: string, year: number): Promise<ProviderGame[]>;
   /** Omits ids that do not exist. */
   getGames(gameIds: readonly string[]): Promise<Game[]>;
-  getPlayerLines(gameIds: readonly string[]): Promise<PlayerLine[]>;
+  getPlayerLines(gameIds: readonly string[], signal?: AbortSignal): Promise<PlayerLine[]>;
 }

@@ -45,5 +45,8 @@ export interface SharedLogRepository {
   getHiddenTagLogIds(userId: string): Promise<string[]>;
   hideTag(userId: string, logId: string): Promise<void>;
   getPassportCounts(userId: string): Promise<SharedCounts>;
+  /** Returns the games behind `getPassportCounts`. */
+  listAttendedGames(userId: string): Promise<Game[]>;
+  listSpecialLogs(userId: string): Promise<GameLog[]>;
   listAccolades(userId: string): Promise<Accolade[]>;
 }

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useMemo } from 'react';
 
 import type { AsyncResult } from '@/components/commons/states';
@@ -10,9 +10,14 @@ import { joinWithDots } from '@/lib/format';
 import { useStore } from '@/lib/hooks/use-store';
 import { FOLLOW_DEPENDENT_KEY } from '@/lib/shared-queries';
 
-import { fetchSharedPassport, tallyOwnPassport, type PassportSource } from '../passport-source';
+import {
+  fetchSharedAttendance,
+  tallyOwnPassport,
+  tallySharedPassport,
+  type PassportSource,
+} from '../passport-source';
 
-const SHARED_PASSPORT_STALE_TIME_MS = 5 * MINUTE_MS;
+const SHARED_QUERY_OPTIONS = { staleTime: 5 * MINUTE_MS, structuralSharing: false };
 
 export interface PassportScope extends PassportFilter {
   userId: string;
@@ -34,42 +39,71 @@ function useSharedPassport(userId: string, isEnabled: boolean): AsyncResult<Pass
     enabled: isEnabled,
     staleTime: 0,
   });
-  const passport = useQuery({
-    queryKey: ['shared-passport', userId, counts.data],
-    queryFn: () => fetchSharedPassport(services, userId, reference, counts.data?.privateGameCount ?? 0),
-    enabled: isEnabled && counts.isSuccess,
-    staleTime: SHARED_PASSPORT_STALE_TIME_MS,
-    structuralSharing: false,
+  const attendance = useQuery({
+    ...SHARED_QUERY_OPTIONS,
+    queryKey: ['shared-attendance', userId, counts.data],
+    queryFn: counts.isSuccess ? () => fetchSharedAttendance(services, userId, counts.data) : skipToken,
   });
-  return counts.error ? { data: undefined, error: counts.error, refetch: counts.refetch } : passport;
-}
+  // The download starts after the passport has rendered, because it would delay that render.
+  const games = useDeferredValue(attendance.data?.games);
+  const gameIds = useMemo(() => games?.map((game) => game.id), [games]);
+  const playerLines = useQuery({
+    ...SHARED_QUERY_OPTIONS,
+    queryKey: ['shared-player-lines', gameIds],
+    queryFn: gameIds ? ({ signal }) => services.catalogue.getPlayerLines(gameIds, signal) : skipToken,
+  });
 
-function usePassportSource(userId: string): AsyncResult<PassportSource> {
-  const session = useSession();
-  const catalogue = useCatalogue();
-  const { logs, isComplete } = useDeferredValue(useOwnLogs());
-  const boxScores = useDeferredValue(useStore(session.boxScoreStore.state));
-  const syncError = useStore(session.logStore.syncError);
-  const isOwn = userId === session.userId;
-  const sharedPassport = useSharedPassport(userId, !isOwn && catalogue.isLoaded);
-
-  if (!catalogue.isLoaded) return { data: undefined, error: catalogue.error, refetch: catalogue.refetch };
-  if (!isOwn) return sharedPassport;
+  const failed = [counts, attendance, playerLines].find(({ error }) => error);
   return {
-    data: isComplete ? tallyOwnPassport(logs, boxScores, catalogue.reference) : undefined,
-    error: syncError,
-    refetch: session.syncData,
+    data:
+      attendance.data && !counts.error
+        ? tallySharedPassport(
+            attendance.data,
+            games === attendance.data.games ? playerLines.data : undefined,
+            reference,
+          )
+        : undefined,
+    error: failed?.error,
+    refetch: () => failed?.refetch(),
   };
 }
 
-export function usePassport({ userId, year, leagueId }: PassportScope): AsyncResult<PassportData> {
+function useOwnPassport(isEnabled: boolean): AsyncResult<PassportSource> {
+  const { logStore, boxScoreStore, syncData } = useSession();
   const { reference } = useCatalogue();
-  const { data: source, error, refetch } = usePassportSource(userId);
+  const ownLogs = useOwnLogs();
+  const deferredLogs = useDeferredValue(ownLogs);
+  // The first complete state is not deferred, because the box score download would starve its render.
+  const { logs, isComplete } = deferredLogs.isComplete ? deferredLogs : ownLogs;
+  const boxScores = useDeferredValue(useStore(boxScoreStore.state));
+  const logError = useStore(logStore.syncError);
+  const boxScoreError = useStore(boxScoreStore.syncError);
+  return {
+    data: isEnabled && isComplete ? tallyOwnPassport(logs, boxScores, reference) : undefined,
+    error: logError ?? boxScoreError,
+    refetch: syncData,
+  };
+}
+
+/** With `requiresPlayers`, `data` stays undefined while the first box scores are still to be downloaded. */
+export function usePassport(
+  { userId, year, leagueId }: PassportScope,
+  { requiresPlayers = false } = {},
+): AsyncResult<PassportData> {
+  const catalogue = useCatalogue();
+  const { reference, isLoaded } = catalogue;
+  const isOwn = userId === useSession().userId;
+  const ownPassport = useOwnPassport(isLoaded && isOwn);
+  const sharedPassport = useSharedPassport(userId, isLoaded && !isOwn);
+  const { data: source, error, refetch } = isOwn ? ownPassport : sharedPassport;
   const data = useMemo(() => {
     if (!source) return undefined;
+    if (requiresPlayers && source.pendingBoxScoreCount > 0 && source.playerLines.length === 0) {
+      return undefined;
+    }
     const filtered = filterPassport(source.allTime, { year, leagueId }, source.playerLines, reference);
     const leagueName = source.allTime.games.find(({ league }) => league.id === leagueId)?.league.name;
     return { ...source, filtered, filterLabel: joinWithDots(leagueName, year?.toString()) };
-  }, [source, year, leagueId, reference]);
-  return { data, error, refetch };
+  }, [source, requiresPlayers, year, leagueId, reference]);
+  return isLoaded ? { data, error, refetch } : { ...catalogue, data: undefined };
 }

@@ -33,6 +33,7 @@ export function createCatalogueRepository({
     getVenueSchedule: async (venueId, year) =>
       decodeSchedule(await readJson('venueSchedules', getVenueScheduleId(venueId, year), [])),
     getGames: async (gameIds) => (await readDocuments('games', gameIds)).map(toEntity<Game>),
-    getPlayerLines: async (gameIds) => (await readDocuments('playerLines', gameIds)).flatMap(toPlayerLines),
+    getPlayerLines: async (gameIds, signal) =>
+      (await readDocuments('playerLines', gameIds, signal)).flatMap(toPlayerLines),
   };
 }

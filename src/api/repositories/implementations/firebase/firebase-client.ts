@@ -69,9 +69,14 @@ export function createFirebaseClient({ auth, db, functions }: FirebaseSdk) {
   }
 
   /** Omits ids that do not exist. */
-  async function readDocuments(collection: string, ids: readonly string[]): Promise<DocumentSnapshot[]> {
+  async function readDocuments(
+    collection: string,
+    ids: readonly string[],
+    signal?: AbortSignal,
+  ): Promise<DocumentSnapshot[]> {
     const snapshots: DocumentSnapshot[] = [];
     for (const chunk of splitIntoChunks(ids, PARALLEL_READ_COUNT)) {
+      if (signal?.aborted) throw new ServiceError('unknown', `The read of ${collection} was aborted`);
       snapshots.push(...(await Promise.all(chunk.map((id) => readDocument(collection, id)))));
     }
     return snapshots.filter((snapshot) => snapshot.exists());

@@ -79,6 +79,14 @@ export function buildGameLogsQuery(db: Firestore, gameId: string, authorIds: rea
   return buildSharedLogsQuery(db, where('gameId', '==', gameId), where('userId', 'in', authorIds));
 }
 
+export function buildSpecialLogsQuery(db: Firestore, userId: string) {
+  return buildSharedLogsQuery(db, where('userId', '==', userId), where('isSpecial', '==', true));
+}
+
+export function buildGameListsQuery(db: Firestore, userId: string) {
+  return query(collection(db, `passports/${userId}/gameLists`));
+}
+
 export function buildAccoladesQuery(db: Firestore, userId: string) {
   return query(collection(db, 'accolades'), where('userId', '==', userId), where('source', '==', 'provider'));
 }

@@ -1,9 +1,16 @@
 import { arrayUnion, doc } from 'firebase/firestore';
 
-import { parseLogId, splitIntoChunks, type GameLog, type PassportCounts } from '@/entities';
+import { decodeSchedule, parseLogId, splitIntoChunks, type GameLog, type PassportCounts } from '@/entities';
 
 import type { FirebaseClient } from './firebase-client';
-import { buildAccoladesQuery, buildGameLogsQuery, buildTaggedLogsQuery, buildTimelineQuery } from './queries';
+import {
+  buildAccoladesQuery,
+  buildGameListsQuery,
+  buildGameLogsQuery,
+  buildSpecialLogsQuery,
+  buildTaggedLogsQuery,
+  buildTimelineQuery,
+} from './queries';
 import { getErrorCode, MAX_AUTHORS_PER_QUERY, type SharedLogRepository } from '../../interfaces';
 import { toEntity } from '../../mappers/documents';
 
@@ -55,6 +62,11 @@ export function createSharedLogRepository({
       };
       return { counts, privateGameCount: games - counts.games };
     },
+    async listAttendedGames(userId) {
+      const lists = await runQuery<{ json: string }>(buildGameListsQuery(db, userId));
+      return lists.flatMap(({ json }) => decodeSchedule(json));
+    },
+    listSpecialLogs: (userId) => runQuery(buildSpecialLogsQuery(db, userId)),
     listAccolades: (userId) => runQuery(buildAccoladesQuery(db, userId)),
   };
 }
