@@ -12,12 +12,15 @@ import { useIsOnline } from '@/context/services-context';
 import { useOwnLogs } from '@/context/session-context';
 import { formatCount } from '@/lib/format';
 
+/** The header does not scroll, so larger captions would leave little room for the body. */
+const MAX_CAPTION_SCALE = 1.3;
+
 function OfflineBanner() {
   const { unsyncedCount } = useOwnLogs();
   return (
     <View aria-live="polite" className="flex-row items-center gap-2 bg-warning-surface px-4 py-1.5">
       <Icon as={WifiOff} color="warning" size={14} />
-      <Text variant="caption" tone="warning" className="flex-1">
+      <Text variant="caption" tone="warning" maxFontSizeMultiplier={MAX_CAPTION_SCALE} className="flex-1">
         No connection.{' '}
         {unsyncedCount > 0 ? `${formatCount(unsyncedCount, 'change')} pending.` : 'You can still log games.'}
       </Text>
@@ -55,7 +58,11 @@ export function ScreenFrame({
             <Text role="heading" variant={onBack ? 'title' : 'display'} numberOfLines={2}>
               {title}
             </Text>
-            {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+            {Boolean(subtitle) && (
+              <Text variant="caption" maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
+                {subtitle}
+              </Text>
+            )}
           </View>
           {actions}
         </View>

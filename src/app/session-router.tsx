@@ -1,7 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 
 import { getErrorCode } from '@/api/repositories/interfaces';
-import { EmptyState, ErrorState, LoadingState } from '@/components/commons/states';
+import { Spinner } from '@/components/commons/loading';
+import { EmptyState, ErrorState } from '@/components/commons/states';
 import { Button } from '@/components/ui/button';
 import { CatalogueProvider } from '@/context/catalogue-context';
 import { CurrentUserContext, SessionProvider } from '@/context/session-context';
@@ -25,7 +26,7 @@ function ProfileRouter() {
     );
   }
   if (user === null) return <OnboardingScreen />;
-  if (!error) return <LoadingState />;
+  if (!error) return <Spinner />;
 
   const signOutButton = <Button variant="link" label="Back to sign-in" onPress={signOut} />;
   if (getErrorCode(error) === 'denied') {
@@ -51,7 +52,7 @@ export function SessionRouter({ sessionManager }: { sessionManager: ReadonlyStor
   const state = useStore(sessionManager);
   switch (state.status) {
     case 'loading':
-      return <LoadingState />;
+      return <Spinner />;
     case 'failed':
       throw state.error;
     case 'signed-out':

@@ -109,6 +109,13 @@ test.each([
   });
 });
 
+test('a refused log earns no stamp', async () => {
+  const { store, saveAndSync } = await openDevice();
+  await store.syncLogs();
+  await saveAndSync({ taggedUserIds: ['stranger'] });
+  expect(store.lastSave.getState()).toBeUndefined();
+});
+
 test('adding a game whose Going log was refused keeps its note', async () => {
   const { store, saveAndSync } = await openDevice();
   await saveAndSync({ status: 'going', note: 'Kept' });

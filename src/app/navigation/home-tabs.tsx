@@ -80,6 +80,7 @@ export function HomeTabs() {
           headerShown: false,
           tabBarActiveTintColor: colors['tab-active'],
           tabBarInactiveTintColor: colors['tab-idle'],
+          tabBarAllowFontScaling: false,
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: { fontFamily: STRONG_FONT, fontWeight: 'normal', fontSize: 11, lineHeight: 16 },
           tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },

@@ -33,8 +33,10 @@ export function useLinks() {
         openList: (countKey) => pushScreen('PassportList', { ...scope, countKey }),
         openSubject: (kind, id) => pushScreen('PassportSubject', { ...scope, kind, id }),
         openLog,
-        logAtVenue:
-          scope.userId === session.userId ? (id) => pushScreen('Season', { kind: 'venue', id }) : undefined,
+        ...(scope.userId === session.userId && {
+          logGame: () => openTab('Log'),
+          logAtVenue: (id) => pushScreen('Season', { kind: 'venue', id }),
+        }),
       }),
     };
   }, [navigation, session.userId]);

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useDeferredValue, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { GameScreenSkeleton } from '@/components/commons/loading';
 import { AsyncContent, EmptyState } from '@/components/commons/states';
 import { UserRow } from '@/components/commons/user-row';
 import { Button, IconButton } from '@/components/ui/button';
@@ -126,7 +127,9 @@ export function LogDetailScreen({ route, navigation }: ScreenProps<'LogDetail'>)
   }
   return (
     <StackFrame title={TITLE}>
-      <AsyncContent result={result}>{() => <MissingLog logId={logId} />}</AsyncContent>
+      <AsyncContent result={result} placeholder={<GameScreenSkeleton />}>
+        {() => <MissingLog logId={logId} />}
+      </AsyncContent>
     </StackFrame>
   );
 }

@@ -1,7 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 
+import { GameScreenSkeleton } from '@/components/commons/loading';
+import { ManualEntryLink } from '@/components/commons/require-catalogue';
 import { AsyncContent, EmptyState } from '@/components/commons/states';
-import { Button } from '@/components/ui/button';
 import type { Game } from '@/entities';
 import { LogEditor, useGameById, useLogEditor, type ManualGameDefaults } from '@/features/logs';
 import { TagsField } from '@/features/people';
@@ -52,12 +53,13 @@ function EditorScreen({ game, manualDefaults, navigation }: EditorScreenProps) {
 export function LogFormScreen({ route, navigation }: ScreenProps<'LogForm'>) {
   const game = useGameById(route.params.gameId);
   if (game.data) return <EditorScreen key={game.data.id} game={game.data} navigation={navigation} />;
+  const manualEntryLink = <ManualEntryLink onPress={() => navigation.replace('ManualEntry')} />;
   return (
     <StackFrame title="Log this game">
-      <AsyncContent result={game}>
+      <AsyncContent result={game} placeholder={<GameScreenSkeleton />} errorAction={manualEntryLink}>
         {() => (
           <EmptyState icon={Search} title="This game isn't in the catalogue">
-            <Button label="Enter a game manually" onPress={() => navigation.replace('ManualEntry')} />
+            {manualEntryLink}
           </EmptyState>
         )}
       </AsyncContent>

@@ -4,7 +4,14 @@ import { formatPassportCount } from '@/components/commons/passport-counts';
 import { AsyncContent } from '@/components/commons/states';
 import { useCurrentUser } from '@/context/session-context';
 import type { CountKey, PassportFilter, User } from '@/entities';
-import { CountList, PassportOverview, SubjectPage, usePassport, type SubjectKind } from '@/features/passport';
+import {
+  CountList,
+  LoadingCover,
+  PassportOverview,
+  SubjectPage,
+  usePassport,
+  type SubjectKind,
+} from '@/features/passport';
 import { DeletedUserState, PrivateUserState, useVisibleProfile } from '@/features/people';
 import { joinWithDots } from '@/lib/format';
 
@@ -32,7 +39,7 @@ function UserPassport({ user }: { user: User }) {
   const [filter, setFilter] = useState<PassportFilter>({});
   const passport = usePassport({ userId: user.id, ...filter });
   return (
-    <AsyncContent result={passport}>
+    <AsyncContent result={passport} placeholder={<LoadingCover isOwn={isOwn} />}>
       {(data) => (
         <PassportOverview
           user={user}
@@ -62,7 +69,7 @@ export function PassportTab() {
 export function UserPassportScreen({ route }: ScreenProps<'UserPassport'>) {
   return (
     <StackFrame title="Passport">
-      <AsyncContent result={useVisibleProfile(route.params.userId)}>
+      <AsyncContent result={useVisibleProfile(route.params.userId)} placeholder={<LoadingCover />}>
         {(profile) => {
           if (!profile) return <DeletedUserState />;
           return profile.counts ? (

@@ -3,6 +3,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
+import { CardsSkeleton } from '@/components/commons/loading';
 import { LogCard } from '@/components/commons/log-card';
 import { AsyncContent, EmptyState } from '@/components/commons/states';
 import { Button, IconButton } from '@/components/ui/button';
@@ -80,7 +81,11 @@ export function ProfileTab() {
         initialNumToRender={2}
         renderItem={({ item }) => <LogCard logged={item} onOpenLog={openLog} />}
         ListHeaderComponent={header}
-        ListEmptyComponent={<AsyncContent result={passport}>{renderEmptyState}</AsyncContent>}
+        ListEmptyComponent={
+          <AsyncContent result={passport} placeholder={<CardsSkeleton />}>
+            {renderEmptyState}
+          </AsyncContent>
+        }
       />
     </ScreenFrame>
   );

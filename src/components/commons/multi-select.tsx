@@ -9,7 +9,7 @@ import { CheckRow } from '@/components/ui/rows';
 import { Footer, ListBody } from '@/components/ui/scrolling';
 import { Sheet } from '@/components/ui/sheet';
 import { SearchField } from '@/components/ui/text-field';
-import { filterBySearch, toggleItem } from '@/entities';
+import { filterBySearch, moveToFront, toggleItem } from '@/entities';
 
 import { AsyncContent, EmptyState, type AsyncResult } from './states';
 
@@ -71,6 +71,8 @@ export function MultiSelectSheet({
   onClose,
 }: MultiSelectSheetProps) {
   const [query, setQuery] = useState('');
+  // The order stays fixed while the sheet is open, so that a row does not move when it is ticked.
+  const [initialIds] = useState(selectedIds);
 
   function renderOption({ id, title: optionTitle, subtitle, leading }: SelectOption) {
     const isChecked = selectedIds.includes(id);
@@ -94,8 +96,10 @@ export function MultiSelectSheet({
       <AsyncContent result={options}>
         {(items) => (
           <ListBody
-            data={filterBySearch(items, query, (item) =>
-              [item.title, item.subtitle, item.searchText].join(' '),
+            data={filterBySearch(
+              moveToFront(items, ({ id }) => initialIds.includes(id)),
+              query,
+              (item) => [item.title, item.subtitle, item.searchText].join(' '),
             )}
             renderItem={({ item }) => renderOption(item)}
             ListEmptyComponent={<EmptyState icon={Search} title="No matches" hint={emptyHint} />}

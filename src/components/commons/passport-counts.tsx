@@ -31,7 +31,7 @@ export function CountsRow({ counts, onOpenList, isOnCover }: CountsRowProps) {
           role="button"
           aria-label={formatPassportCount(counts, key)}
           onPress={() => onOpenList(key)}
-          className="min-w-11 grow items-center py-2 active:opacity-60"
+          className="min-w-11 grow items-center px-1 py-2 active:opacity-60"
         >
           <Text variant="title" tone={isOnCover ? 'gold' : 'strong'}>
             {formatNumber(counts[key])}

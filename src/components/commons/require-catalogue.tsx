@@ -3,7 +3,11 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { useCatalogue } from '@/context/catalogue-context';
 
-import { ErrorState, LoadingState } from './states';
+import { AsyncContent } from './states';
+
+export function ManualEntryLink({ onPress }: { onPress(): void }) {
+  return <Button variant="link" label="Enter a game manually" onPress={onPress} />;
+}
 
 /** Renders `children` once the catalogue is on the device, and offers manual entry if it cannot be reached. */
 export function RequireCatalogue({
@@ -14,11 +18,12 @@ export function RequireCatalogue({
   children: ReactNode;
 }) {
   const { isLoaded, error, refetch } = useCatalogue();
-  if (isLoaded) return children;
-  if (!error) return <LoadingState />;
   return (
-    <ErrorState error={error} onRetry={refetch}>
-      <Button variant="link" label="Enter a game manually" onPress={onEnterManually} />
-    </ErrorState>
+    <AsyncContent
+      result={{ data: isLoaded || undefined, error, refetch }}
+      errorAction={<ManualEntryLink onPress={onEnterManually} />}
+    >
+      {() => children}
+    </AsyncContent>
   );
 }

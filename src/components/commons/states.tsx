@@ -1,14 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTransition, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { getErrorCode } from '@/api/repositories/interfaces';
 import { Button } from '@/components/ui/button';
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useThemeColors } from '@/components/ui/theme';
 import { getErrorMessage } from '@/lib/error-messages';
+
+import { LoadingRegion, RowsSkeleton } from './loading';
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -17,33 +18,25 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** Scrolls if large text makes it taller than its space. Within a scrolling parent, it takes its full height. */
 export function EmptyState({ icon, title, hint, children }: EmptyStateProps) {
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-6">
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow items-center justify-center gap-2 px-4 py-6"
+    >
       <Icon as={icon} color="outline" size={40} />
       <Text variant="emphasis" className="max-w-full pt-1 text-center">
         {title}
       </Text>
       {hint !== undefined && (
-        <Text variant="caption" className="max-w-72 text-center">
+        <Text variant="caption" className="w-full max-w-72 text-center">
           {hint}
         </Text>
       )}
-      {children && <View className="w-full max-w-72 gap-2 pt-2">{children}</View>}
-    </View>
-  );
-}
-
-export function LoadingState() {
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      className="grow items-center justify-center py-8"
-    >
-      <ActivityIndicator aria-hidden color={useThemeColors().muted} />
-    </View>
+      {children && <View className="w-full max-w-64 gap-2 pt-2">{children}</View>}
+    </ScrollView>
   );
 }
 
@@ -80,16 +73,29 @@ export interface AsyncResult<Data> {
   refetch(): unknown;
 }
 
+interface AsyncContentProps<Data> {
+  result: AsyncResult<Data>;
+  /** Shown while loading. */
+  placeholder?: ReactNode;
+  /** Offered below "Try again" after a failure. */
+  errorAction?: ReactNode;
+  children(data: Data): ReactNode;
+}
+
 /** Renders `children` whenever data exists, so that cached data outlasts a failed refetch. */
 export function AsyncContent<Data>({
   result,
+  placeholder = <RowsSkeleton />,
+  errorAction,
   children,
-}: {
-  result: AsyncResult<Data>;
-  children(data: Data): ReactNode;
-}) {
+}: AsyncContentProps<Data>) {
   if (result.data !== undefined) return children(result.data);
-  return result.error ? <ErrorState error={result.error} onRetry={result.refetch} /> : <LoadingState />;
+  if (!result.error) return placeholder;
+  return (
+    <ErrorState error={result.error} onRetry={result.refetch}>
+      {errorAction}
+    </ErrorState>
+  );
 }
 
 interface InlineAsyncContentProps<Data> {
@@ -102,9 +108,7 @@ interface InlineAsyncContentProps<Data> {
 /** A compact `AsyncContent` for one section of a screen. */
 export function InlineAsyncContent<Data>({ result, subject, children }: InlineAsyncContentProps<Data>) {
   if (result.data !== undefined) return children(result.data);
-  if (!result.error) {
-    return <View role="progressbar" aria-label="Loading" className="h-11 rounded-lg bg-surface" />;
-  }
+  if (!result.error) return <LoadingRegion className="h-11 rounded-lg bg-surface" />;
   return (
     <View className="flex-row items-center gap-2">
       <Text variant="caption" className="flex-1">

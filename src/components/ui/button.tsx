@@ -6,6 +6,9 @@ import { Icon, type IconComponent } from './icon';
 import { Text, type Tone } from './text';
 import { useThemeColors, type ColorName } from './theme';
 
+/** Buttons share rows with titles and sit in fixed footers, where a larger label would displace the content. */
+const MAX_LABEL_SCALE = 1.5;
+
 const BaseButton = createButton({
   Root: Pressable,
   Text,
@@ -69,7 +72,12 @@ export function Button({
       ) : (
         icon && <Icon as={icon} color={tone} size={18} />
       )}
-      <BaseButton.Text variant="emphasis" tone={tone} className="shrink text-center">
+      <BaseButton.Text
+        variant="emphasis"
+        tone={tone}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        className="shrink text-center"
+      >
         {label}
       </BaseButton.Text>
     </BaseButton>

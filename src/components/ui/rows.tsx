@@ -22,17 +22,19 @@ function RowContent({ title, subtitle, tone, leading, value, isCompact }: RowCon
   return (
     <>
       {leading}
-      <View className="flex-1">
-        <Text variant="emphasis" tone={tone} numberOfLines={isCompact ? 2 : undefined}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" numberOfLines={isCompact ? 1 : undefined}>
-            {subtitle}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View className="grow basis-3/5">
+          <Text variant="emphasis" tone={tone} numberOfLines={isCompact ? 2 : undefined}>
+            {title}
           </Text>
-        )}
+          {Boolean(subtitle) && (
+            <Text variant="caption" numberOfLines={isCompact ? 1 : undefined}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && <Text variant="label">{value}</Text>}
       </View>
-      {value !== undefined && <Text variant="label">{value}</Text>}
     </>
   );
 }

@@ -6,8 +6,8 @@ import { Text } from './text';
 
 export function SectionHeading({ title, action }: { title: string; action?: ReactNode }) {
   return (
-    <View className="flex-row items-center justify-between gap-2">
-      <Text role="heading" aria-level={2} variant="title" className="shrink">
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      <Text role="heading" aria-level={2} variant="title" className="grow basis-1/2">
         {title}
       </Text>
       {action}

@@ -15,28 +15,29 @@ export interface StatColumn {
   key: string;
   abbreviation: string;
   name: string;
+  singularName: string;
 }
 
 const GOAL_COLUMNS: StatColumn[] = [
-  { key: 'goals', abbreviation: 'G', name: 'goals' },
-  { key: 'assists', abbreviation: 'A', name: 'assists' },
+  { key: 'goals', abbreviation: 'G', name: 'goals', singularName: 'goal' },
+  { key: 'assists', abbreviation: 'A', name: 'assists', singularName: 'assist' },
 ];
 
 /** The first column of a sport is its primary statistic, used for leaders and best games. */
 export const STAT_COLUMNS: Record<Sport, StatColumn[]> = {
   basketball: [
-    { key: 'pts', abbreviation: 'PTS', name: 'points' },
-    { key: 'reb', abbreviation: 'REB', name: 'rebounds' },
-    { key: 'ast', abbreviation: 'AST', name: 'assists' },
+    { key: 'pts', abbreviation: 'PTS', name: 'points', singularName: 'point' },
+    { key: 'reb', abbreviation: 'REB', name: 'rebounds', singularName: 'rebound' },
+    { key: 'ast', abbreviation: 'AST', name: 'assists', singularName: 'assist' },
   ],
   baseball: [
-    { key: 'hr', abbreviation: 'HR', name: 'home runs' },
-    { key: 'h', abbreviation: 'H', name: 'hits' },
-    { key: 'rbi', abbreviation: 'RBI', name: 'runs batted in' },
+    { key: 'hr', abbreviation: 'HR', name: 'home runs', singularName: 'home run' },
+    { key: 'h', abbreviation: 'H', name: 'hits', singularName: 'hit' },
+    { key: 'rbi', abbreviation: 'RBI', name: 'runs batted in', singularName: 'run batted in' },
   ],
   football: [
-    { key: 'td', abbreviation: 'TD', name: 'touchdowns' },
-    { key: 'yds', abbreviation: 'YDS', name: 'yards' },
+    { key: 'td', abbreviation: 'TD', name: 'touchdowns', singularName: 'touchdown' },
+    { key: 'yds', abbreviation: 'YDS', name: 'yards', singularName: 'yard' },
   ],
   hockey: GOAL_COLUMNS,
   soccer: GOAL_COLUMNS,

@@ -1,5 +1,6 @@
 export { BoxScoreSection } from './components/box-score-section';
 export { CountList } from './components/lists/count-list';
+export { LoadingCover } from './components/overview/loading-cover';
 export { PassportOverview } from './components/overview/passport-overview';
 export { SubjectPage } from './components/pages/subject-page';
 export { useDeletionWarning } from './hooks/use-deletion-warning';

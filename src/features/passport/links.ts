@@ -7,6 +7,7 @@ export interface PassportLinks {
   openList(key: CountKey): void;
   openSubject(kind: SubjectKind, id: string): void;
   openLog(logId: string): void;
-  /** Absent on another user's passport, which is read-only. */
+  /** Both are absent on another user's passport, which is read-only. */
+  logGame?(): void;
   logAtVenue?(venueId: string): void;
 }

@@ -35,6 +35,7 @@ interface LogDraft {
 }
 
 export interface SaveEvent {
+  gameIds: string[];
   previousLogs: OwnLog[];
   currentLogs: OwnLog[];
 }
@@ -77,6 +78,8 @@ export async function openLogStore(userId: string, storage: AccountStorage, serv
       uploads,
       reportPhotoFailures,
     });
+    const isRejected = (gameId: string) => state.getState().rejectedByGameId.has(gameId);
+    if (lastSave.getState()?.gameIds.some(isRejected)) lastSave.setState(undefined);
     if (!flushError || services.connectivity.isOnline()) await replica.pullChanges();
     await pruneStagedFiles();
     if (flushError) throw flushError;
@@ -123,7 +126,8 @@ export async function openLogStore(userId: string, storage: AccountStorage, serv
         ]),
       );
       reportPhotoFailures(stagedDrafts.flatMap(({ failures }) => failures));
-      if (isComplete) lastSave.setState({ previousLogs, currentLogs: state.getState().logs });
+      const gameIds = drafts.map(({ game }) => game.id);
+      if (isComplete) lastSave.setState({ gameIds, previousLogs, currentLogs: state.getState().logs });
       void syncLogs();
     });
   }
@@ -132,6 +136,7 @@ export async function openLogStore(userId: string, storage: AccountStorage, serv
     state: state as ReadonlyStore<OwnLogsState>,
     /** The error of the last sync, or undefined if it succeeded. */
     syncError: syncError as ReadonlyStore<unknown>,
+    /** Reset by a deletion, and when the server refuses the save. */
     lastSave: lastSave as ReadonlyStore<SaveEvent | undefined>,
     lastPhotoFailures: lastPhotoFailures as ReadonlyStore<PhotoFailure[]>,
     /** Encodes and sends queued changes, then pulls the server's. Never rejects; see `syncError`. */

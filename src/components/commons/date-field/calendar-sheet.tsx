@@ -49,7 +49,12 @@ export function CalendarSheet({
     }
     return (
       <View key={label} className={mode === 'years' ? 'w-1/5' : 'w-1/3'}>
-        <CalendarCell text={label} label={label} isSelected={optionMonth === month} onPress={handlePress} />
+        <CalendarCell
+          text={mode === 'months' ? label.slice(0, 3) : label}
+          label={label}
+          isSelected={optionMonth === month}
+          onPress={handlePress}
+        />
       </View>
     );
   }

@@ -55,7 +55,7 @@ export function DayGrid({ month, value, onSelect, gameDates }: DayGridProps) {
     <View>
       <View aria-hidden className="flex-row py-1">
         {WEEKDAY_NAMES.map((name) => (
-          <Text key={name} variant="overline" className="flex-1 text-center">
+          <Text key={name} variant="overline" maxFontSizeMultiplier={1.2} className="flex-1 text-center">
             {name}
           </Text>
         ))}

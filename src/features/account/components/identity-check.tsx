@@ -1,3 +1,4 @@
+import { Spinner } from '@/components/commons/loading';
 import { AsyncContent } from '@/components/commons/states';
 import { Section } from '@/components/ui/section';
 
@@ -9,7 +10,7 @@ export function IdentityCheck({ onConfirmed }: { onConfirmed(): void }) {
   const email = useAccountEmail();
   return (
     <Section title="Confirm it's you">
-      <AsyncContent result={email}>
+      <AsyncContent result={email} placeholder={<Spinner />}>
         {(address) => <CredentialsForm fixedEmail={address} submitLabel="Confirm" onSignedIn={onConfirmed} />}
       </AsyncContent>
     </Section>

@@ -23,7 +23,8 @@ export function CommentBox({ draft, onPosted }: { draft: CommentDraft; onPosted(
           value={value}
           onChangeText={onChangeText}
           numberOfLines={value === '' ? 1 : undefined}
-          className="max-h-28 flex-1"
+          maxFontSizeMultiplier={1.3}
+          className="max-h-28 flex-1 pt-[11px]"
         />
         <Button
           label="Post"

@@ -8,7 +8,8 @@ import { View } from 'react-native';
 
 import { DateButton } from '@/components/commons/date-field/date-button';
 import { DayGrid, type DayGridProps } from '@/components/commons/date-field/day-grid';
-import { EmptyState, LoadingState, type AsyncResult } from '@/components/commons/states';
+import { CardsSkeleton } from '@/components/commons/loading';
+import { EmptyState, type AsyncResult } from '@/components/commons/states';
 import { Button, IconButton } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chips';
 import { Notice } from '@/components/ui/notice';
@@ -34,7 +35,7 @@ export interface ManualEntryDefaults {
 }
 
 function CatalogueStatus({ error, refetch }: Omit<AsyncResult<unknown>, 'data'>) {
-  if (!error) return <LoadingState />;
+  if (!error) return <CardsSkeleton cardCount={2} />;
   return (
     <EmptyState
       icon={CloudOff}

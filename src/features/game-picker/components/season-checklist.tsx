@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 
+import { ManualEntryLink } from '@/components/commons/require-catalogue';
 import { AsyncContent, EmptyState } from '@/components/commons/states';
 import { Button } from '@/components/ui/button';
 import { ChipGroup, type ChipOption } from '@/components/ui/chips';
@@ -73,6 +74,7 @@ export function SeasonChecklist({ subject, selection, onSaved, onEnterManually }
   );
   const [side, setSide] = useState<Side>('homeTeamId');
   const schedule = useSeasonGames(subject, year);
+  const isAway = side === 'awayTeamId';
   const selectedCount = selection.gamesById.size;
 
   function renderGames(allGames: Game[]) {
@@ -101,7 +103,7 @@ export function SeasonChecklist({ subject, selection, onSaved, onEnterManually }
           <Button
             variant="link"
             label="Not listed? Enter a game manually"
-            onPress={() => onEnterManually({ date: games[0]?.localDate, isAway: side === 'awayTeamId' })}
+            onPress={() => onEnterManually({ date: games[0]?.localDate, isAway })}
             className="mt-2"
           />
         }
@@ -122,7 +124,12 @@ export function SeasonChecklist({ subject, selection, onSaved, onEnterManually }
           <ChipGroup label="Home or away" options={SIDE_OPTIONS} value={side} onChange={setSide} />
         )}
       </View>
-      <AsyncContent result={schedule}>{renderGames}</AsyncContent>
+      <AsyncContent
+        result={schedule}
+        errorAction={<ManualEntryLink onPress={() => onEnterManually({ isAway })} />}
+      >
+        {renderGames}
+      </AsyncContent>
       <Footer>
         <Button
           label={selectedCount > 0 ? `Save ${formatCount(selectedCount, 'game')}` : 'Tick your games'}

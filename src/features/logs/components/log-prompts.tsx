@@ -45,7 +45,7 @@ function PromptCard({
         )}
       </Text>
       {message !== undefined && <Text tone="danger">{message}</Text>}
-      <View className="flex-row gap-2 pt-2">
+      <View className="flex-row flex-wrap gap-2 pt-2">
         {children}
         {!isInteractive && <View collapsable={false} className="absolute inset-0" />}
       </View>
@@ -73,15 +73,15 @@ function LogPrompt({ gameId, onEditLog }: { gameId: string; onEditLog(gameId: st
         message={ERROR_MESSAGES[rejected.rejection]}
       >
         {rejected.edit ? (
-          <Button label="Fix" onPress={() => onEditLog(gameId)} className="flex-1" />
+          <Button label="Fix" onPress={() => onEditLog(gameId)} className="grow" />
         ) : (
-          <Button label="Try again" onPress={() => actions.deleteLog(rejected.game)} className="flex-1" />
+          <Button label="Try again" onPress={() => actions.deleteLog(rejected.game)} className="grow" />
         )}
         <Button
           variant="outline"
           label="Discard"
           onPress={() => actions.discardEntry(rejected)}
-          className="flex-1"
+          className="grow"
         />
       </PromptCard>
     );
@@ -92,16 +92,12 @@ function LogPrompt({ gameId, onEditLog }: { gameId: string; onEditLog(gameId: st
   if (!game || !content) return null;
   return (
     <PromptCard title="Did you go?" game={game}>
-      <Button
-        label="I was there"
-        onPress={() => actions.confirmAttendance(game, content)}
-        className="flex-1"
-      />
+      <Button label="I was there" onPress={() => actions.confirmAttendance(game, content)} className="grow" />
       <Button
         variant="outline"
         label="I didn't go"
         onPress={() => actions.denyAttendance(game)}
-        className="flex-1"
+        className="grow"
       />
     </PromptCard>
   );

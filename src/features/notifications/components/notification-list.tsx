@@ -41,9 +41,11 @@ function NotificationRow({
         <Text>
           <Text variant="emphasis">{actor?.displayName ?? 'A fan'}</Text> {MESSAGES[notification.kind]}
         </Text>
-        <Text variant="caption">{formatElapsedTime(notification.createdAt, now)}</Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="caption">{formatElapsedTime(notification.createdAt, now)}</Text>
+          {!notification.read && <Badge tone="success" label="New" />}
+        </View>
       </View>
-      {!notification.read && <Badge tone="success" label="New" />}
     </Pressable>
   );
 }

@@ -14,7 +14,7 @@ import {
 } from '@/entities';
 import { joinWithDots, listGameSides } from '@/lib/format';
 
-import { formatStats, StatCell } from './stat-cells';
+import { describeStats, StatCell, TABLE_NAME_MAX_SCALE } from './stat-cells';
 import { useBoxScore } from '../hooks/use-box-score';
 
 const PREVIEW_LINE_COUNT = 4;
@@ -34,7 +34,7 @@ function TeamTable({
   return (
     <View>
       <View className="flex-row items-center rounded-md bg-surface p-2">
-        <Text variant="label" tone="strong" className="flex-1">
+        <Text variant="label" tone="strong" maxFontSizeMultiplier={TABLE_NAME_MAX_SCALE} className="flex-1">
           {team.name}
         </Text>
         {columns.map(({ key, abbreviation }) => (
@@ -47,10 +47,15 @@ function TeamTable({
             key={playerId}
             accessible
             role="group"
-            aria-label={joinWithDots(playerName, formatStats(stats, columns, 'name'))}
+            aria-label={joinWithDots(playerName, describeStats(stats, columns))}
             className="flex-row items-center border-b border-line p-2"
           >
-            <Text variant="caption" tone="strong" className="flex-1">
+            <Text
+              variant="caption"
+              tone="strong"
+              maxFontSizeMultiplier={TABLE_NAME_MAX_SCALE}
+              className="flex-1"
+            >
               {playerName}
             </Text>
             {columns.map(({ key }) => (

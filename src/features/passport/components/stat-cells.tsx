@@ -1,18 +1,31 @@
 import { Text } from '@/components/ui/text';
 import type { StatColumn, Stats } from '@/entities';
-import { joinWithDots } from '@/lib/format';
+import { formatCount, joinWithDots } from '@/lib/format';
 
-/** For example "31 PTS · 8 REB". `labelField` selects the abbreviation or the full name. */
-export function formatStats(
+/** At a larger font scale, a name would not fit beside the stat cells. */
+export const TABLE_NAME_MAX_SCALE = 1.5;
+
+function joinStats(
   stats: Stats,
   columns: StatColumn[],
-  labelField: 'abbreviation' | 'name',
+  formatStat: (value: number, column: StatColumn) => string,
 ): string {
   return joinWithDots(
-    ...columns.map(
-      (column) => stats[column.key] !== undefined && `${stats[column.key]} ${column[labelField]}`,
-    ),
+    ...columns.map((column) => {
+      const value = stats[column.key];
+      return value !== undefined && formatStat(value, column);
+    }),
   );
+}
+
+/** For example "1 HR · 2 H". */
+export function formatStats(stats: Stats, columns: StatColumn[]): string {
+  return joinStats(stats, columns, (value, { abbreviation }) => `${value}\u00a0${abbreviation}`);
+}
+
+/** For screen readers, for example "1 home run · 2 hits". */
+export function describeStats(stats: Stats, columns: StatColumn[]): string {
+  return joinStats(stats, columns, (value, { singularName, name }) => formatCount(value, singularName, name));
 }
 
 export function StatCell({

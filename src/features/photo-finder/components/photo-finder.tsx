@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 
 import type { PhotoAccess } from '@/api/repositories/interfaces';
+import { Spinner } from '@/components/commons/loading';
 import { RequireCatalogue } from '@/components/commons/require-catalogue';
 import { AsyncContent } from '@/components/commons/states';
 import { Button } from '@/components/ui/button';
@@ -65,7 +66,7 @@ function Scanner({ access, onOpenLog, onEnterManually }: PhotoFinderProps & { ac
 export function PhotoFinder(props: PhotoFinderProps) {
   const { access: accessResult } = usePhotoAccess();
   return (
-    <AsyncContent result={accessResult}>
+    <AsyncContent result={accessResult} placeholder={<Spinner />}>
       {(access) =>
         access === 'granted' || access === 'limited' ? (
           <RequireCatalogue onEnterManually={props.onEnterManually}>

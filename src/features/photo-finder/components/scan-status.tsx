@@ -26,8 +26,8 @@ export function ScanStatus({ scan: { status, progress }, foundCount, onCancel, o
 
   return (
     <View className="gap-1 rounded-lg border border-line px-4 pb-3 pt-1">
-      <View className="flex-row items-center justify-between gap-2">
-        <Text variant="title" className="shrink">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant="title" className="grow basis-3/5">
           {!isScanning && (isPartial || status === 'cancelled') ? 'Scan incomplete' : title}
         </Text>
         {isScanning ? (

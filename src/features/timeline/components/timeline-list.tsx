@@ -1,8 +1,9 @@
 import { useTransition, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CardsSkeleton, Spinner } from '@/components/commons/loading';
 import { LogCard } from '@/components/commons/log-card';
-import { AsyncContent, LoadingState } from '@/components/commons/states';
+import { AsyncContent } from '@/components/commons/states';
 import { UserRow } from '@/components/commons/user-row';
 import { Button } from '@/components/ui/button';
 import { ListBody } from '@/components/ui/scrolling';
@@ -26,7 +27,7 @@ export function TimelineList({ timeline, header, emptyState, onOpenLog, onOpenUs
   const [isRefreshing, startRefresh] = useTransition();
   const canLoadMore = useIsOnline() && !timeline.error;
   const nextPageStatus = timeline.isFetching ? (
-    <LoadingState />
+    <Spinner />
   ) : (
     <Button variant="link" label="Load more" onPress={timeline.loadMore} />
   );
@@ -40,7 +41,11 @@ export function TimelineList({ timeline, header, emptyState, onOpenLog, onOpenUs
       onRefresh={() => startRefresh(timeline.refetch)}
       onEndReached={canLoadMore ? timeline.loadMore : undefined}
       ListHeaderComponent={header}
-      ListEmptyComponent={<AsyncContent result={timeline}>{() => emptyState}</AsyncContent>}
+      ListEmptyComponent={
+        <AsyncContent result={timeline} placeholder={<CardsSkeleton />}>
+          {() => emptyState}
+        </AsyncContent>
+      }
       ListFooterComponent={timeline.hasNextPage ? nextPageStatus : null}
       renderItem={({ item }) => (
         <LogCard

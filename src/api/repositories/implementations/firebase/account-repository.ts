@@ -8,7 +8,9 @@ import {
   type User as AuthUser,
 } from 'firebase/auth';
 
-import { CALLABLE_TIMEOUT_MS, type FirebaseClient } from './firebase-client';
+import { runWithTimeout } from '@/lib/timeout';
+
+import { CALLABLE_TIMEOUT_MS, REQUEST_TIMEOUT_MS, type FirebaseClient } from './firebase-client';
 import { ServiceError, type AccountRepository } from '../../interfaces';
 
 export function createAccountRepository({
@@ -28,7 +30,7 @@ export function createAccountRepository({
 
   return {
     observeUserId: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
-    getEmail: async () => (await requireAuthUser()).email ?? '',
+    getEmail: async () => (await runWithTimeout(REQUEST_TIMEOUT_MS, requireAuthUser)).email ?? '',
     sendCode: (email) =>
       callFunction('sendSignInCode', { email }, { 'functions/unavailable': 'mail-unavailable' }),
     async signInWithCode(email, code) {

@@ -22,7 +22,7 @@ import { toEntity } from '../../mappers/documents';
 import { toServiceError, type ErrorCodeMap } from '../../mappers/errors';
 
 /** The SDK never detects a stalled connection, so a request that exceeds its timeout counts as offline. */
-const REQUEST_TIMEOUT_MS = 4500;
+export const REQUEST_TIMEOUT_MS = 4500;
 /** Allows for a Cloud Functions cold start plus SMTP delivery. */
 export const CALLABLE_TIMEOUT_MS = 15_000;
 const PARALLEL_READ_COUNT = 50;

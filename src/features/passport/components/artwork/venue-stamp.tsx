@@ -52,6 +52,7 @@ interface StampDrawingProps {
   sport: Sport;
   firstVisitDate: LocalDate | undefined;
   visitCount: number;
+  hasPlusSign: boolean;
 }
 
 const StampDrawing = memo(function StampDrawing({
@@ -59,6 +60,7 @@ const StampDrawing = memo(function StampDrawing({
   sport,
   firstVisitDate,
   visitCount,
+  hasPlusSign,
 }: StampDrawingProps) {
   const colors = useThemeColors();
   const outline = STAMP_OUTLINES[sport];
@@ -76,7 +78,9 @@ const StampDrawing = memo(function StampDrawing({
           strokeDasharray="4 4"
         />
         <VenueLettering venue={venue} color={color} />
-        <Path d="M55 88h10M60 83v10" stroke={color} strokeWidth={1.5} strokeLinecap="round" />
+        {hasPlusSign && (
+          <Path d="M55 88h10M60 83v10" stroke={color} strokeWidth={1.5} strokeLinecap="round" />
+        )}
       </G>
     );
   }
@@ -107,8 +111,16 @@ const StampDrawing = memo(function StampDrawing({
   );
 });
 
-/** Fills its parent. `sport` defaults to that of the first game at the venue. */
-export function VenueStamp({ stamp: { venue, games }, sport }: { stamp: Stamp; sport?: Sport }) {
+interface VenueStampProps {
+  stamp: Stamp;
+  /** Defaults to the sport of the first game at the venue. */
+  sport?: Sport;
+  /** Marks an unvisited venue as one where a game can be logged. */
+  hasPlusSign?: boolean;
+}
+
+/** Fills its parent. */
+export function VenueStamp({ stamp: { venue, games }, sport, hasPlusSign = false }: VenueStampProps) {
   return (
     <Svg aria-hidden width="100%" height="100%" viewBox="-2 -2 124 124">
       <StampDrawing
@@ -116,6 +128,7 @@ export function VenueStamp({ stamp: { venue, games }, sport }: { stamp: Stamp; s
         sport={sport ?? games[0]?.league.sport ?? 'other'}
         firstVisitDate={games[0]?.date}
         visitCount={games.length}
+        hasPlusSign={hasPlusSign}
       />
     </Svg>
   );

@@ -2,6 +2,7 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/commons/states';
+import { Button } from '@/components/ui/button';
 import { ListBody } from '@/components/ui/scrolling';
 import { SectionHeading } from '@/components/ui/section';
 import { getCountryName, groupBy, type CountKey, type Passport } from '@/entities';
@@ -44,7 +45,11 @@ export function CountList({
       countKey === 'players'
         ? 'Players come from attended games that have a box score.'
         : 'Attended games fill this list.';
-    return <EmptyState icon={Stamp} title={`No ${countKey} yet`} hint={hint} />;
+    return (
+      <EmptyState icon={Stamp} title={`No ${countKey} yet`} hint={hint}>
+        {links.logGame && <Button label="Log a game" onPress={links.logGame} />}
+      </EmptyState>
+    );
   }
 
   switch (countKey) {

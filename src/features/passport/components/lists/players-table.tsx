@@ -14,12 +14,14 @@ import { formatCount, formatNumber, joinWithDots } from '@/lib/format';
 
 import type { PassportLinks } from '../../links';
 import { LeagueFilter } from '../overview/passport-filters';
-import { formatStats, StatCell } from '../stat-cells';
+import { describeStats, StatCell, TABLE_NAME_MAX_SCALE } from '../stat-cells';
 import { isTextSortKey, listTableColumns, sortPlayers, type PlayerSort } from './player-sorting';
 
+type SortColumn = Omit<StatColumn, 'singularName'>;
+
 const DEFAULT_SORT: PlayerSort = { key: 'games', isAscending: false };
-const GAMES_COLUMN: StatColumn = { key: 'games', abbreviation: 'GP', name: 'games seen' };
-const TEXT_COLUMNS: StatColumn[] = [
+const GAMES_COLUMN: SortColumn = { key: 'games', abbreviation: 'GP', name: 'games seen' };
+const TEXT_COLUMNS: SortColumn[] = [
   { key: 'name', abbreviation: 'Player', name: 'player' },
   { key: 'team', abbreviation: 'Team', name: 'team' },
 ];
@@ -29,7 +31,7 @@ function SortHeader({
   sort,
   onChange,
 }: {
-  column: StatColumn;
+  column: SortColumn;
   sort: PlayerSort;
   onChange(sort: PlayerSort): void;
 }) {
@@ -69,16 +71,18 @@ function PlayerRow({
         player.name,
         joinTeamNames(player),
         formatCount(player.games, 'game'),
-        formatStats(player.stats, columns, 'name'),
+        describeStats(player.stats, columns),
       )}
       onPress={onPress}
       className="min-h-14 flex-row items-center border-b border-line py-2 active:opacity-60"
     >
       <View className="flex-1">
-        <Text variant="label" tone="strong">
+        <Text variant="label" tone="strong" maxFontSizeMultiplier={TABLE_NAME_MAX_SCALE}>
           {player.name}
         </Text>
-        <Text variant="caption">{joinTeamNames(player)}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={TABLE_NAME_MAX_SCALE}>
+          {joinTeamNames(player)}
+        </Text>
       </View>
       <StatCell value={player.games} isEmphasized={sortKey === 'games'} />
       {columns.map(({ key }) => (
@@ -120,7 +124,7 @@ export function PlayersTable({ passport, links }: { passport: Passport; links: P
       ),
     [players, deferredQuery, sort],
   );
-  const renderHeader = (column: StatColumn) => (
+  const renderHeader = (column: SortColumn) => (
     <SortHeader key={column.key} column={column} sort={sort} onChange={setSort} />
   );
 

@@ -62,7 +62,10 @@ export function PassportCover({
             {user.displayName}
           </Text>
           <Text variant="caption" tone="on-cover" className="text-center">
-            {joinWithDots(`@${user.handle}`, firstGame && `Fan since ${formatMonth(firstGame.date)}`)}
+            {joinWithDots(
+              `@${user.handle}`,
+              firstGame && `Fan since ${formatMonth(firstGame.date)}`.replaceAll(' ', '\u00a0'),
+            )}
           </Text>
         </View>
         <View className="border-t border-gold/50 px-0.5 py-1.5">
@@ -80,7 +83,7 @@ export function PassportCover({
           );
         })}
         {unseenTeams.length > 0 && (
-          <Text variant="caption" tone="on-cover" numberOfLines={2} className="mx-4 mb-3 text-center">
+          <Text variant="caption" tone="on-cover" className="mx-4 mb-3 text-center">
             Still to see: {unseenTeams.map(({ name }) => name).join(', ')}
           </Text>
         )}

@@ -39,7 +39,7 @@ function StampCell({
       onPress={() => (firstGame ? links.openSubject('venue', venue.id) : links.logAtVenue?.(venue.id))}
       className="aspect-square p-0.5 active:opacity-60"
     >
-      <VenueStamp stamp={stamp} sport={sport} />
+      <VenueStamp stamp={stamp} sport={sport} hasPlusSign={links.logAtVenue !== undefined} />
     </Pressable>
   );
 }

@@ -26,7 +26,7 @@ export function FactRow({ facts }: { facts: Fact[] }) {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          className="grow basis-14 items-center"
+          className="min-w-14 grow items-center px-2"
         >
           <Text variant="title" className="text-center">
             {value}
@@ -40,13 +40,20 @@ export function FactRow({ facts }: { facts: Fact[] }) {
   );
 }
 
-export function DateRangeFacts({ games, noun }: { games: readonly AttendedGame[]; noun: string }) {
+export function DateRangeFacts({
+  games,
+  verb,
+}: {
+  games: readonly AttendedGame[];
+  verb: 'Visited' | 'Seen';
+}) {
   const formatDateAt = (index: number) => formatLocalDate(games.at(index)?.date ?? '');
+  if (games.length === 1) return <FactRow facts={[{ label: verb, value: formatDateAt(0) }]} />;
   return (
     <FactRow
       facts={[
-        { label: `First ${noun}`, value: formatDateAt(0) },
-        { label: `Last ${noun}`, value: formatDateAt(-1) },
+        { label: `First ${verb.toLowerCase()}`, value: formatDateAt(0) },
+        { label: `Last ${verb.toLowerCase()}`, value: formatDateAt(-1) },
       ]}
     />
   );

@@ -32,7 +32,7 @@ export function PlayerPage({
   const best = findBestAppearance(appearances, player.league);
   const games = appearances.map(({ game }) => game);
   const getGameDetail = (game: AttendedGame) =>
-    formatStats(appearances[games.indexOf(game)]?.stats ?? {}, columns, 'abbreviation') || undefined;
+    formatStats(appearances[games.indexOf(game)]?.stats ?? {}, columns) || undefined;
   const teams = player.teams.flatMap(({ id: teamId }) => {
     const teamGames = appearances
       .filter((appearance) => appearance.teams.some(({ id }) => id === teamId))
@@ -45,7 +45,7 @@ export function PlayerPage({
       <SubjectCard title={player.name} subtitle={joinWithDots(joinTeamNames(player), player.league.name)}>
         <FactRow
           facts={[
-            { label: 'Games', value: player.games },
+            { label: player.games === 1 ? 'Game' : 'Games', value: player.games },
             ...columns.map(({ key, abbreviation }) => ({
               label: abbreviation,
               value: player.stats[key] ?? '–',

@@ -35,7 +35,7 @@ function VenuePage({ visited, links }: { visited: VisitedVenue; links: PassportL
         title={venue.name}
         subtitle={joinWithDots(formatCount(games.length, 'visit'), formatVenueSubtitle(venue))}
       >
-        <DateRangeFacts games={games} noun="visit" />
+        <DateRangeFacts games={games} verb="Visited" />
       </SubjectCard>
       {links.logAtVenue && reference.venuesById.has(venue.id) && (
         <Button variant="outline" label="Log more games here" onPress={() => links.logAtVenue?.(venue.id)} />
@@ -52,7 +52,7 @@ function CityPage({ city: { name, country, games }, links }: { city: VisitedCity
         title={name}
         subtitle={joinWithDots(getCountryName(country), formatCount(games.length, 'game'))}
       >
-        <DateRangeFacts games={games} noun="visit" />
+        <DateRangeFacts games={games} verb="Visited" />
       </SubjectCard>
       <VenuesSection games={games} links={links} />
     </PageLayout>
@@ -82,7 +82,7 @@ function TeamPage({
             { label: 'Drawn', value: record.drawn },
           ]}
         />
-        <DateRangeFacts games={games} noun="seen" />
+        <DateRangeFacts games={games} verb="Seen" />
       </SubjectCard>
       <VenuesSection games={games} links={links} />
     </PageLayout>
