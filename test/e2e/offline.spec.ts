@@ -7,17 +7,16 @@ import { createJpegFile } from '../support/jpeg';
 import { admin, createTestUser } from '../support/users';
 import { AWAY_GAME, FUTURE_GAME, HOME_GAME } from './support/catalogue';
 import { createUserWithLogs, listUserDocuments, test } from './support/fixtures';
-import { deleteOpenLog, fillManualGame, openHomeGameDay, saveLog, signOut } from './support/flows';
-
-function readDeviceStorage(app) {
-  return app.page.evaluate(() => JSON.stringify(localStorage));
-}
-
-async function waitForCache(app, ...expectedTexts) {
-  for (const text of ['current-games', 'isComplete', ...expectedTexts]) {
-    await expect.poll(() => readDeviceStorage(app)).toContain(text);
-  }
-}
+import {
+  deleteOpenLog,
+  fillManualGame,
+  openHomeGameDay,
+  readDeviceStorage,
+  saveLog,
+  saveRefusedLog,
+  signOut,
+  waitForCache,
+} from './support/flows';
 
 async function openFormThenDisconnect(openApp, { mode = 'offline', gameId = 'home' } = {}) {
   const user = await createTestUser();
@@ -128,19 +127,11 @@ test("a second account on the device neither sees nor sends the first one's pend
 });
 
 test('a refused log keeps its note and can be fixed', async ({ openApp }) => {
-  const [user, friend] = [await createTestUser(), await createTestUser()];
-  await createFollow(admin.db, friend.id, user.id);
-  const app = await openApp(user, { path: '/games/home/log' });
-  await app.fillField('Note', 'Do not lose this');
-  await app.pressButton('Tag people');
-  await app.toggleCheckbox(new RegExp(friend.displayName));
-  await app.pressButton(/^Done/);
-  await admin.db.doc(`follows/${friend.id}_${user.id}`).delete();
-  await saveLog(app);
-
+  const user = await createTestUser();
+  const app = await saveRefusedLog(openApp, user);
   await app.expectText('You can only tag people you follow or who follow you.');
   await app.pressButton('Fix');
-  await app.toggleCheckbox(friend.displayName);
+  await app.toggleCheckbox('Former follower');
   await saveLog(app);
   await expect
     .poll(() => listUserDocuments('gameLogs', user.id))

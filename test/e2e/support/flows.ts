@@ -1,6 +1,10 @@
+import { expect } from '@playwright/test';
+
 import { offsetPosition } from '../../../dev/samples/sample-roll';
+import { createFollow } from '../../../dev/tools/admin';
 import { getVenue } from '../../support/builders';
 import { createJpegFile } from '../../support/jpeg';
+import { admin, createTestUser } from '../../support/users';
 
 export async function openHomeGameDay(app) {
   await app.openTab('Log');
@@ -58,4 +62,28 @@ export async function openPhotoFinder(app, rollOptions) {
 export async function scanAllTime(app, files) {
   await openPhotoFinder(app, { files: await Promise.all(files) });
   await app.selectOption('All time');
+}
+
+export function readDeviceStorage(app) {
+  return app.page.evaluate(() => JSON.stringify(localStorage));
+}
+
+export async function waitForCache(app, ...expectedTexts) {
+  for (const text of ['current-games', 'isComplete', ...expectedTexts]) {
+    await expect.poll(() => readDeviceStorage(app)).toContain(text);
+  }
+}
+
+/** Saves a log with a note, tagging a follower who has left since the form opened. */
+export async function saveRefusedLog(openApp, user, contextOptions) {
+  const follower = await createTestUser({ displayName: 'Former follower' });
+  await createFollow(admin.db, follower.id, user.id);
+  const app = await openApp(user, { path: '/games/home/log', ...contextOptions });
+  await app.fillField('Note', 'Do not lose this');
+  await app.pressButton('Tag people');
+  await app.toggleCheckbox(/Former follower/);
+  await app.pressButton(/^Done/);
+  await admin.db.doc(`follows/${follower.id}_${user.id}`).delete();
+  await saveLog(app);
+  return app;
 }
