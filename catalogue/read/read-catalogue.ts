@@ -147,10 +147,10 @@ function attachPlayerLines(
       const entry = resolveId(games, 'gameId', line.gameId, reportError);
       if (!entry) return;
       const { game, lines } = entry;
-      const foreignKey = Object.keys(line.stats).find((key) => !getStatKeys(game.leagueId).includes(key));
-      if (foreignKey) {
+      const invalidStatKey = Object.keys(line.stats).find((key) => !getStatKeys(game.leagueId).includes(key));
+      if (invalidStatKey) {
         reportError(
-          `${foreignKey} "${line.stats[foreignKey]}" is not a statistic of league "${game.leagueId}"`,
+          `${invalidStatKey} "${line.stats[invalidStatKey]}" is not a statistic of league "${game.leagueId}"`,
         );
       } else if (line.teamId !== game.homeTeamId && line.teamId !== game.awayTeamId) {
         reportError(`teamId "${line.teamId}" did not play in game "${game.id}"`);

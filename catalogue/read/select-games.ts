@@ -3,7 +3,7 @@ import { removeDuplicates } from '@/entities';
 import { CatalogueError, type Catalogue, type CatalogueGame } from './read-catalogue';
 
 /** Comma-separated lists. An absent list selects everything. */
-export interface GameSelection {
+interface GameSelection {
   leagues?: string;
   seasons?: string;
 }

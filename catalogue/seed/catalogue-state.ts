@@ -15,7 +15,7 @@ import {
 
 import type { Catalogue } from '../read/read-catalogue';
 
-export interface GameChecksums {
+interface GameChecksums {
   game: string;
   lines?: string;
 }

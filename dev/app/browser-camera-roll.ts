@@ -17,7 +17,7 @@ export interface AddedPhoto extends SamplePhoto {
   isSelected: boolean;
 }
 
-export interface RollState {
+interface RollState {
   access: PhotoAccess;
   /** The answer that the simulated permission prompt gives. */
   promptAnswer: PhotoAccess;
@@ -52,7 +52,7 @@ export function createBrowserCameraRoll(catalogue: CatalogueRepository) {
   const initialLoad = get<RollState>('state', database).then((stored) => stored && state.setState(stored));
   const samplesByCount = new Map<number, SamplePhoto[]>();
   const urisById = new Map<string, string>();
-  let accessible: { state: RollState; photosById: Map<string, SamplePhoto> } | undefined;
+  let accessiblePhotosCache: { state: RollState; photosById: Map<string, SamplePhoto> } | undefined;
 
   async function updateState(update: Partial<RollState>): Promise<void> {
     await initialLoad;
@@ -62,7 +62,7 @@ export function createBrowserCameraRoll(catalogue: CatalogueRepository) {
 
   async function getAccessiblePhotos(): Promise<Map<string, SamplePhoto>> {
     const current = state.getState();
-    if (accessible?.state === current) return accessible.photosById;
+    if (accessiblePhotosCache?.state === current) return accessiblePhotosCache.photosById;
     if (current.access !== 'granted' && current.access !== 'limited') {
       throw new ServiceError('denied', `Photo access is ${current.access}`);
     }
@@ -77,8 +77,8 @@ export function createBrowserCameraRoll(catalogue: CatalogueRepository) {
             ...samples.slice(0, LIMITED_SAMPLE_COUNT),
             ...current.addedPhotos.filter((photo) => photo.isSelected),
           ];
-    accessible = { state: current, photosById: indexById(photos) };
-    return accessible.photosById;
+    accessiblePhotosCache = { state: current, photosById: indexById(photos) };
+    return accessiblePhotosCache.photosById;
   }
 
   /** Resolves when the panel closes. */

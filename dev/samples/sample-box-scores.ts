@@ -58,7 +58,7 @@ function generateRoster(teamId: string, playerCount: number) {
   }));
 }
 
-export interface TeamResultOptions {
+interface TeamResultOptions {
   gameId: string;
   teamId: string;
   sport: Sport;

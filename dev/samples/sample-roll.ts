@@ -20,7 +20,7 @@ export interface SamplePhoto extends RollPhoto {
   location: Coordinates | null;
 }
 
-export interface RollOptions {
+interface RollOptions {
   photoCount: number;
   games: readonly Game[];
   venues: readonly VenueLocation[];

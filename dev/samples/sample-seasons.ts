@@ -46,7 +46,7 @@ const CALENDARS: Record<string, Calendar> = {
 
 const GAME_DURATION_MS = 3 * HOUR_MS;
 
-export interface SampleOptions {
+interface SampleOptions {
   now: number;
   pastDayCount: number;
   futureDayCount: number;

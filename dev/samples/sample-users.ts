@@ -5,16 +5,11 @@ import { createRandom, type Random } from './random';
 import { createAccount, createFollow, createLogs, createProfile, type Admin } from '../tools/admin';
 
 export const TEST_PASSWORD = 'grandstamp';
-export const TEST_LOGINS = [
-  { email: 'new@grandstamp.test', description: 'a new fan with an empty passport' },
-  { email: 'maya@grandstamp.test', description: 'well travelled, with friends' },
-  { email: 'tom@grandstamp.test', description: 'a groundhopper who follows Maya' },
-  { email: 'ines@grandstamp.test', description: 'followers only' },
-];
 
 const SAMPLE_USERS = [
   {
     id: 'new',
+    login: { email: 'new@grandstamp.test', description: 'a new fan with an empty passport' },
     handle: 'rookie',
     displayName: 'Riley Park',
     favoriteTeamIds: ['nba-chi'],
@@ -23,6 +18,7 @@ const SAMPLE_USERS = [
   },
   {
     id: 'maya',
+    login: { email: 'maya@grandstamp.test', description: 'well travelled, with friends' },
     handle: 'maya_roadtrips',
     displayName: 'Maya Okafor',
     favoriteTeamIds: ['mlb-bos', 'nba-bos'],
@@ -31,6 +27,7 @@ const SAMPLE_USERS = [
   },
   {
     id: 'tom',
+    login: { email: 'tom@grandstamp.test', description: 'a groundhopper who follows Maya' },
     handle: 'tom92',
     displayName: 'Tom Hargreaves',
     favoriteTeamIds: ['epl-ful'],
@@ -39,6 +36,7 @@ const SAMPLE_USERS = [
   },
   {
     id: 'ines',
+    login: { email: 'ines@grandstamp.test', description: 'followers only' },
     handle: 'ines_m',
     displayName: 'Inés Muñoz',
     favoriteTeamIds: ['nhl-vgk', 'nfl-lv'],
@@ -46,6 +44,8 @@ const SAMPLE_USERS = [
     gameCount: 12,
   },
 ] as const;
+
+export const TEST_LOGINS = SAMPLE_USERS.map(({ login }) => login);
 
 const NOTES = [
   'First game with Dad in twenty years. He still keeps score by hand.',
@@ -90,9 +90,9 @@ export async function seedSampleUsers(admin: Admin, games: Game[]): Promise<void
   if ((await markerRef.get()).exists) return;
   await markerRef.set({ createdAt: FieldValue.serverTimestamp() });
 
-  for (const { id, gameCount, favoriteTeamIds, ...profile } of SAMPLE_USERS) {
+  for (const { id, login, gameCount, favoriteTeamIds, ...profile } of SAMPLE_USERS) {
     const random = createRandom(id);
-    await createAccount(admin, { userId: id, email: `${id}@grandstamp.test`, password: TEST_PASSWORD });
+    await createAccount(admin, { userId: id, email: login.email, password: TEST_PASSWORD });
     await createProfile(admin.db, id, { ...profile, favoriteTeamIds: [...favoriteTeamIds] });
     await createLogs(admin.db, id, selectGames(random, games, favoriteTeamIds, gameCount), (game) =>
       game.status === 'final' ? generateLogContent(random) : {},

@@ -80,7 +80,9 @@ export async function startEmulators(ports: Ports, dataDirectory?: string): Prom
   });
 
   const deadline = Date.now() + START_TIMEOUT_MS;
-  for (let log = ''; !log.includes('All emulators ready'); await sleep(POLL_INTERVAL_MS)) {
+  let log = '';
+  while (!log.includes('All emulators ready')) {
+    await sleep(POLL_INTERVAL_MS);
     log = readFileSync(logFile, 'utf8');
     if (hasExited(child) || Date.now() > deadline || log.includes('Failed to load function')) {
       throw new ToolError(`${log}\nThe emulators did not start. The log above is in ${logFile}.`);

@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 
 import { HOST } from '../environment';
 
-export interface CaughtMail {
+interface CaughtMail {
   to: string;
   subject: string;
   text: string;

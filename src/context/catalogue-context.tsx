@@ -22,7 +22,7 @@ interface CatalogueData {
   referenceData: ReferenceData;
 }
 
-export interface CatalogueState {
+interface CatalogueState {
   /** `manifest` and `reference` are empty until `isLoaded`. */
   manifest: CatalogueManifest;
   reference: ReferenceIndex;

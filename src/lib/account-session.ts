@@ -36,8 +36,9 @@ export async function openAccountSession(userId: string, services: Services) {
       await boxScoreStore.syncBoxScores();
     },
 
-    /** Removes all cached data. Queued logs and dismissed suggestions stay for the next sign-in. */
-    async clearCaches(): Promise<void> {
+    /** Stops syncing and removes all cached data. Queued logs and dismissed suggestions stay for the next sign-in. */
+    async closeSession(): Promise<void> {
+      void logStore.pauseSync();
       await Promise.all([storage.closeCache(), services.scanCache.removeFile(userId)]);
     },
   };

@@ -90,7 +90,7 @@ export function formatMeters(meters: number): string {
   return roundedMeters < 1000 ? `${roundedMeters} m` : `${(meters / 1000).toFixed(1)} km`;
 }
 
-export interface GameSide {
+interface GameSide {
   team: TeamSummary;
   score?: number;
 }

@@ -13,7 +13,7 @@ export type SessionState =
   | { status: 'signed-in'; session: AccountSession }
   | { status: 'failed'; error: unknown };
 
-/** Follows the auth state: opens a session on sign-in, and clears its caches on sign-out. */
+/** Follows the auth state: opens a session on sign-in, and closes it on sign-out. */
 export function startSessionManager(services: Services): ReadonlyStore<SessionState> {
   const { storage, accounts } = services;
   const store = createStore<SessionState>({ status: 'loading' });
@@ -22,7 +22,7 @@ export function startSessionManager(services: Services): ReadonlyStore<SessionSt
 
   async function switchUser(userId: string | null): Promise<void> {
     if (session?.userId === userId) return;
-    await session?.clearCaches();
+    await session?.closeSession();
     session = userId ? await openAccountSession(userId, services) : undefined;
     // This key only speeds up the next start, so a full disk must not block the sign-in.
     await Promise.allSettled([

@@ -11,9 +11,9 @@ const environmentSchema = z.object({
   EXPO_PUBLIC_MEDIA_STORE: z.string().trim().optional(),
 });
 
-export type Environment = Record<keyof z.infer<typeof environmentSchema>, string | undefined>;
+type Environment = Record<keyof z.infer<typeof environmentSchema>, string | undefined>;
 
-export interface Settings {
+interface Settings {
   firebase: { apiKey: string; projectId: string; appId: string };
   mediaStore?: MediaStore;
 }

@@ -3,7 +3,7 @@ export interface ReadonlyStore<State> {
   subscribe(listener: () => void): () => void;
 }
 
-export interface Store<State> extends ReadonlyStore<State> {
+interface Store<State> extends ReadonlyStore<State> {
   setState(state: State): void;
   hasSubscribers(): boolean;
 }

@@ -4,9 +4,9 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { createDeviceCameraRoll } from '@/api/repositories/implementations/device/camera-roll';
 import { HOUR_MS } from '@/entities';
 
-import { runScan } from '../fakes/camera-roll';
 import { mediaLibraryState, resetMediaLibrary } from '../fakes/media-library';
 import { buildGame, getVenue } from '../support/builders';
+import { runScan } from '../support/scan';
 
 jest.mock('expo-media-library', () => jest.requireActual('../fakes/media-library'));
 jest.mock('expo-linking', () => ({}));

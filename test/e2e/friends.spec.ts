@@ -4,7 +4,7 @@ import { createFollow } from '../../dev/tools/admin';
 import { admin, createTestUser } from '../support/users';
 import { AWAY_GAME, BASEBALL_GAMES, FUTURE_GAME, HOME_GAME, LATER_GAMES } from './support/catalogue';
 import { createUserWithLogs, listUserDocuments, test } from './support/fixtures';
-import { saveLog } from './support/flows';
+import { saveLog, readDeviceStorage } from './support/flows';
 
 const PRIVATE_MESSAGE = 'These games are for followers only';
 
@@ -142,7 +142,7 @@ test("deleting an account removes its comment from another fan's log", async ({ 
   await authorApp.pressButton('Delete my account for good');
   await authorApp.expectText('Sign in or join');
   await expect.poll(() => listUserDocuments('handles', author.id)).toEqual([]);
-  expect(await authorApp.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(author.id);
+  expect(await readDeviceStorage(authorApp)).not.toContain(author.id);
 
   const ownerApp = await openApp(owner, { path: `/logs/${owner.id}_home` });
   await ownerApp.expectText('No comments yet.');

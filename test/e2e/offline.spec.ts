@@ -13,7 +13,7 @@ import {
   openHomeGameDay,
   readDeviceStorage,
   saveLog,
-  saveRefusedLog,
+  saveRejectedLog,
   signOut,
   waitForCache,
 } from './support/flows';
@@ -106,29 +106,52 @@ test('a catalogue outage offers manual entry', async ({ openApp }) => {
   await app.expectText('Pending');
 });
 
-test("a second account on the device neither sees nor sends the first one's pending log", async ({
-  openApp,
-}) => {
+async function signOutWithPendingLog(openApp) {
   const { app, user } = await openFormThenDisconnect(openApp);
   await saveLog(app);
   await app.pressButton('Back');
   await signOut(app);
   await app.pressButton('Sign out anyway');
   await app.expectText('Sign in or join');
-  expect(await readDeviceStorage(app)).not.toContain(':cache:');
-
   app.setNetwork('online');
+  return { app, user };
+}
+
+test('signing out clears the cache', async ({ openApp }) => {
+  const { app } = await signOutWithPendingLog(openApp);
+  expect(await readDeviceStorage(app)).not.toContain(':cache:');
+});
+
+test("a second account on the device neither sees nor sends the first one's pending log", async ({
+  openApp,
+}) => {
+  const { app, user } = await signOutWithPendingLog(openApp);
   await app.submitPassword((await createTestUser()).email);
   await app.openTab('Passport');
   await app.expectButtons('0 games');
-  await signOut(app);
+  expect(await listUserDocuments('gameLogs', user.id)).toEqual([]);
+});
+
+test('a pending log syncs when its owner signs in again', async ({ openApp }) => {
+  const { app, user } = await signOutWithPendingLog(openApp);
   await app.submitPassword(user.email);
   await expect.poll(() => listUserDocuments('gameLogs', user.id)).toHaveLength(1);
 });
 
+for (const path of ['/seasons/team/mlb-bos', '/games/home/log']) {
+  test(`${path} offers manual entry while offline`, async ({ openApp }) => {
+    const app = await openApp(await createTestUser());
+    await waitForCache(app);
+    app.setNetwork('offline');
+    await app.page.goto(path);
+    await app.pressButton('Enter a game manually');
+    await app.expectText('Enter a game');
+  });
+}
+
 test('a refused log keeps its note and can be fixed', async ({ openApp }) => {
   const user = await createTestUser();
-  const app = await saveRefusedLog(openApp, user);
+  const app = await saveRejectedLog(openApp, user);
   await app.expectText('You can only tag people you follow or who follow you.');
   await app.pressButton('Fix');
   await app.toggleCheckbox('Former follower');

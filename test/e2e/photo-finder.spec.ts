@@ -5,15 +5,7 @@ import { getVenue } from '../support/builders';
 import { createTestUser } from '../support/users';
 import { HOME_GAME } from './support/catalogue';
 import { createUserWithLogs, listUserDocuments, test } from './support/fixtures';
-import { createGamePhoto, openPhotoFinder, scanAllTime, signOut } from './support/flows';
-
-function createBallparkPhoto(localTime, distanceMeters = 40) {
-  return createGamePhoto(`${localTime.slice(0, 10)}.jpg`, {
-    takenAt: `${localTime}:00-04:00`,
-    venueId: 'fenway-park',
-    distanceMeters,
-  });
-}
+import { createBallparkPhoto, createGamePhoto, openPhotoFinder, scanAllTime, signOut } from './support/flows';
 
 test('the Finder explains that nothing is uploaded before it asks', async ({ openApp }) => {
   const app = await openApp(await createTestUser());
@@ -127,7 +119,7 @@ test('"Add all" leaves out alternatives and nearby games', async ({ openApp }) =
   ];
   await scanAllTime(app, photos);
   await app.expectText(/These photos fit 2 games/);
-  await app.pressButton('Add all 2 clear matches');
+  await app.pressButton('Add all clear matches (2)');
   await app.expectText('2 games added · 2 new venues');
   await expect
     .poll(() => listUserDocuments('gameLogs', user.id))

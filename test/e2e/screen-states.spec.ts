@@ -6,7 +6,7 @@ import { createEmptyAccounts, createFullAccounts, createLongTextAccounts } from 
 import { expectAccessible, expectIntactText } from './screens/inspect';
 import { addRollPhotos, listDetailViews, listRoutes } from './screens/screen-list';
 import { test } from './support/fixtures';
-import { saveRefusedLog, waitForCache } from './support/flows';
+import { saveRejectedLog, waitForCache } from './support/flows';
 
 const LARGE_FONT_SCALE = 2;
 
@@ -98,7 +98,7 @@ for (const state of STATES) {
   if (!state.hasDetailViews) continue;
 
   test(`error screens: ${state.name}`, async ({ openApp }) => {
-    const app = await saveRefusedLog(openApp, await createTestUser(), contextOptions);
+    const app = await saveRejectedLog(openApp, await createTestUser(), contextOptions);
     await app.expectButtons('Fix');
     await inspectScreen(app, state, 'refused-log');
 

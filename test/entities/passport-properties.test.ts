@@ -1,9 +1,12 @@
 import { expect, test } from '@jest/globals';
-import { assert, constantFrom, property, shuffledSubarray } from 'fast-check';
+import { assert, asyncProperty, constantFrom, property, shuffledSubarray } from 'fast-check';
 
-import { COUNT_KEYS, filterPassport, tallyPassport } from '@/entities';
+import { COUNT_KEYS, filterPassport, tallyLoggedGames, tallyPassport } from '@/entities';
+import { createAccountStorage } from '@/lib/account-storage';
+import { openLogStore } from '@/lib/logs/log-store';
 
 import { generateSampleCatalogue } from '../../dev/samples/sample-seasons';
+import { createMemoryStorage } from '../fakes/device';
 import { buildLog, getVenue, PROPERTY_OPTIONS, REFERENCE } from '../support/builders';
 
 const catalogue = generateSampleCatalogue({
@@ -57,12 +60,19 @@ test('the order of logging changes nothing', () => {
   });
 });
 
-test('adding and then deleting a log restores the passport', () => {
-  checkForAllSubsets(([added, ...attended]) => {
-    const expected = JSON.stringify(tallyGames(attended));
-    expect(JSON.stringify(tallyGames([...attended, added]))).not.toBe(expected);
-    expect(JSON.stringify(tallyGames(attended))).toBe(expected);
-  });
+test('adding and then deleting a log restores the passport', async () => {
+  async function checkRestored([added, ...attended]) {
+    const store = await openLogStore('ann', createAccountStorage(createMemoryStorage(), 'ann'), {});
+    const tallyStore = () =>
+      JSON.stringify(tallyLoggedGames(store.state.getState().logs, REFERENCE, playerLines));
+    await store.addGames(attended.map((game) => ({ game })));
+    const expected = tallyStore();
+    await store.addGames([{ game: added }]);
+    expect(tallyStore()).not.toBe(expected);
+    await store.deleteLog(added);
+    expect(tallyStore()).toBe(expected);
+  }
+  await assert(asyncProperty(gameSubsets, checkRestored), PROPERTY_OPTIONS);
 });
 
 test('Going logs never count', () => {

@@ -1,12 +1,3 @@
-import { getYear } from '@/entities';
-import { openLocationCache } from '@/features/photo-finder/scan/location-cache';
-import { scanCameraRoll } from '@/features/photo-finder/scan/scan-camera-roll';
-
-import { createMemoryFileStore } from './device';
-import { buildGame, REFERENCE } from '../support/builders';
-
-const ALL_TIME = { from: 1, to: Date.UTC(2030, 0) };
-
 /** A photo whose `location` is an Error rejects with it. */
 export function createFakeCameraRoll(photos) {
   const roll = {
@@ -21,27 +12,4 @@ export function createFakeCameraRoll(photos) {
     },
   };
   return roll;
-}
-
-function createScheduleSource(games) {
-  return {
-    getVenueSchedule: async (venueId, year) =>
-      games.filter((game) => game.venueId === venueId && getYear(game.localDate) === year),
-  };
-}
-
-export async function runScan(
-  cameraRoll,
-  { games = [buildGame()], files = createMemoryFileStore(), access = 'granted', ...options } = {},
-) {
-  return scanCameraRoll({
-    cameraRoll,
-    catalogue: createScheduleSource(games),
-    cache: await openLocationCache(files, 'ann', access),
-    venues: REFERENCE.venues,
-    range: ALL_TIME,
-    signal: new AbortController().signal,
-    onProgress: () => {},
-    ...options,
-  });
 }

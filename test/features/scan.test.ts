@@ -7,10 +7,11 @@ import { LISTING_SLICE_MS } from '@/features/photo-finder/scan/scan-camera-roll'
 
 import { generateRoll, offsetPosition } from '../../dev/samples/sample-roll';
 import { generateSampleCatalogue } from '../../dev/samples/sample-seasons';
-import { createFakeCameraRoll, runScan } from '../fakes/camera-roll';
+import { createFakeCameraRoll } from '../fakes/camera-roll';
 import { createMemoryFileStore } from '../fakes/device';
 import { flattenLocations, matchAllPairs, toPhotoIdsByGameId } from '../support/all-pairs';
 import { buildGame, getVenue, PROPERTY_OPTIONS, REFERENCE } from '../support/builders';
+import { runScan } from '../support/scan';
 
 const TAKEN_AT = buildGame().startAt + HOUR_MS;
 

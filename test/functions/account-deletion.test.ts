@@ -9,15 +9,15 @@ import { notifyFollowee, notifyLogOwner, notifyTaggedUsers } from '../../functio
 import { createIsolatedProject } from '../support/backend';
 import { buildGame } from '../support/builders';
 
-const USER_ID = 'leaver';
+const USER_ID = 'removed';
 const game = buildGame();
 let db;
 
 async function deliverEvents() {
   await refreshPassport(db, { userId: USER_ID, gameId: game.id, eventId: 'event' });
-  for (const followId of ['leaver_friend', 'friend_leaver']) await notifyFollowee(db, followId);
+  for (const followId of ['removed_friend', 'friend_removed']) await notifyFollowee(db, followId);
   for (const commentId of ['written', 'received']) await notifyLogOwner(db, commentId);
-  await notifyTaggedUsers(db, 'leaver_game', ['friend']);
+  await notifyTaggedUsers(db, 'removed_game', ['friend']);
   await notifyTaggedUsers(db, 'friend_game', [USER_ID]);
 }
 
@@ -54,21 +54,21 @@ beforeEach(async () => {
       .set({ hiddenTagLogIds: [`${otherId}_game`, 'third_game'], hiddenTagOwnerIds: [otherId, 'third'] });
   }
   await db.doc('games/game').set(game);
-  await db.doc('games/manual_leaver_1').set({ ownerId: USER_ID });
-  await db.doc('photos/photo').set({ userId: USER_ID, logId: 'leaver_game' });
+  await db.doc('games/manual_removed_1').set({ ownerId: USER_ID });
+  await db.doc('photos/photo').set({ userId: USER_ID, logId: 'removed_game' });
   await db
     .doc('comments/written')
     .set({ userId: USER_ID, logId: 'friend_game', createdAt: new Date(), logOwnerId: 'friend' });
   await db
     .doc('comments/received')
-    .set({ userId: 'friend', logId: 'leaver_game', createdAt: new Date(), logOwnerId: USER_ID });
+    .set({ userId: 'friend', logId: 'removed_game', createdAt: new Date(), logOwnerId: USER_ID });
   await deliverEvents();
 });
 
 test('only the tombstone refers to a deleted user', async () => {
   expect((await findReferences()).length).toBeGreaterThan(20);
   await deleteAccountData(db, USER_ID);
-  expect(await findReferences()).toEqual(['deletions/leaver']);
+  expect(await findReferences()).toEqual(['deletions/removed']);
 });
 
 test("other users' data is kept", async () => {
@@ -85,11 +85,11 @@ test.each([1, 6, 12])('a retry completes a deletion that failed after %i commits
 
   await expect(deleteAccountData(db, USER_ID)).rejects.toThrow('Interrupted');
   await deleteAccountData(db, USER_ID);
-  expect(await findReferences()).toEqual(['deletions/leaver']);
+  expect(await findReferences()).toEqual(['deletions/removed']);
 });
 
 test('late events recreate nothing', async () => {
   await deleteAccountData(db, USER_ID);
   await deliverEvents();
-  expect(await findReferences()).toEqual(['deletions/leaver']);
+  expect(await findReferences()).toEqual(['deletions/removed']);
 });

@@ -34,7 +34,7 @@ test('a rescheduled game leaves its former month', async () => {
   expect((await db.collection('leagueSchedules').get()).docs.map(({ id }) => id)).toEqual(['nba_2024-07']);
 });
 
-test('a late box score is announced, and a new game is not', async () => {
+test('a late box score queues a catalogue change, and a new game does not', async () => {
   await seedCatalogue(db, buildCatalogue([game, buildGame({ id: 'new' })], [buildLine('game')]));
   expect((await db.collection('catalogueChanges').get()).docs.map((change) => change.get('gameIds'))).toEqual(
     [['game']],

@@ -26,22 +26,22 @@ afterAll(closeClients);
 
 /**
  * Opens a log store whose every storage and network call has two steps: before and after it takes effect.
- * From the armed step on, either the network calls fail (`disconnect`) or all calls do (`crash`).
+ * After `remainingStepCount` steps, either the network calls fail (`disconnect`) or all calls do (`crash`).
  */
 async function startApp(client, device) {
   let fault;
   const pendingCalls = [];
 
-  function passStep(isNetwork) {
+  function throwIfFaultActive(isNetwork) {
     if (!fault || fault.remainingStepCount-- > 0) return;
     if (fault.kind === 'crash' || isNetwork) throw new ServiceError('offline', `Injected ${fault.kind}`);
   }
 
   async function callWithFaults(method, args, isNetwork) {
     await setImmediate();
-    passStep(isNetwork);
+    throwIfFaultActive(isNetwork);
     const result = await method(...args);
-    passStep(isNetwork);
+    throwIfFaultActive(isNetwork);
     return result;
   }
 

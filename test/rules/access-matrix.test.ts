@@ -22,12 +22,11 @@ import {
   CATALOGUE_COLLECTIONS,
   DOCUMENTS,
   GET_ONLY_COLLECTIONS,
-  isAllowed,
   MEMBERS,
   SERVER_ONLY_COLLECTIONS,
-  setUpRules,
   SIGNED_IN,
 } from './fixture';
+import { isAllowed, setUpRules } from './harness';
 
 const { getDatabase, tryWrite, restoreDocuments, writeAsAdmin } = setUpRules();
 

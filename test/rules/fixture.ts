@@ -1,12 +1,6 @@
-import { readFileSync } from 'node:fs';
+import { serverTimestamp, Timestamp } from 'firebase/firestore';
 
-import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { afterAll, beforeAll, beforeEach } from '@jest/globals';
-import { doc, serverTimestamp, setLogLevel, Timestamp, writeBatch } from 'firebase/firestore';
-
-import { createRandomId, DAY_MS } from '@/entities';
-
-export const RULES = readFileSync('firestore.rules', 'utf8');
+import { DAY_MS } from '@/entities';
 
 /** `deleted` was a follower. `unverified` has a password account but has not passed a code check. */
 export const MEMBERS = ['owner', 'follower', 'pending', 'tagged', 'stranger'];
@@ -47,16 +41,23 @@ export function buildLogData(gameId, overrides = {}) {
 
 export function buildManualGameData(overrides = {}) {
   return {
-    ...{
-      source: 'manual',
-      ownerId: 'owner',
-      sport: 'soccer',
-      leagueId: 'custom:soccer',
-      status: 'scheduled',
-    },
-    ...{ homeTeamId: 'a', homeTeamName: 'A', awayTeamId: 'b', awayTeamName: 'B' },
-    ...{ venueId: 'v', venueName: 'V', venueCity: 'C', venueCountry: 'GB' },
-    ...{ timeZone: 'UTC', localDate: '2024-06-18', startAt: PAST, hasStartTime: false },
+    source: 'manual',
+    ownerId: 'owner',
+    sport: 'soccer',
+    leagueId: 'custom:soccer',
+    status: 'scheduled',
+    homeTeamId: 'a',
+    homeTeamName: 'A',
+    awayTeamId: 'b',
+    awayTeamName: 'B',
+    venueId: 'v',
+    venueName: 'V',
+    venueCity: 'C',
+    venueCountry: 'GB',
+    timeZone: 'UTC',
+    localDate: '2024-06-18',
+    startAt: PAST,
+    hasStartTime: false,
     ...overrides,
   };
 }
@@ -153,73 +154,4 @@ export const DOCUMENTS = {
 /** Returns a write that changes `fields` of a fixture document. */
 export function buildUpdate(path, fields) {
   return { [path]: { ...DOCUMENTS[path], ...fields } };
-}
-
-/** Commits `dataByPath` atomically. Null deletes a document. */
-function commitWrites(db, dataByPath) {
-  const batch = writeBatch(db);
-  for (const [path, data] of Object.entries(dataByPath)) {
-    if (data) batch.set(doc(db, path), data);
-    else batch.delete(doc(db, path));
-  }
-  return batch.commit();
-}
-
-export async function isAllowed(operation) {
-  try {
-    await operation;
-    return true;
-  } catch (error) {
-    if (error.code === 'permission-denied') return false;
-    throw error;
-  }
-}
-
-/** Registers hooks that load `rules` and restore `DOCUMENTS` before each test. */
-export function setUpRules(rules = RULES) {
-  const databasesByActor = new Map();
-  let environment;
-  let isModified = true;
-
-  function getDatabase(actor) {
-    if (!databasesByActor.has(actor)) {
-      const claims =
-        actor === 'unverified' ? { email_verified: true } : { verifiedEmail: `${actor}@example.test` };
-      const context =
-        actor === 'visitor'
-          ? environment.unauthenticatedContext()
-          : environment.authenticatedContext(actor, claims);
-      databasesByActor.set(actor, context.firestore());
-    }
-    return databasesByActor.get(actor);
-  }
-
-  async function writeAsAdmin(dataByPath) {
-    isModified = true;
-    await environment.withSecurityRulesDisabled((context) => commitWrites(context.firestore(), dataByPath));
-  }
-
-  async function restoreDocuments() {
-    if (!isModified) return;
-    await environment.clearFirestore();
-    await writeAsAdmin(DOCUMENTS);
-    isModified = false;
-  }
-
-  async function tryWrite(actor, dataByPath) {
-    const wasAllowed = await isAllowed(commitWrites(getDatabase(actor), dataByPath));
-    isModified ||= wasAllowed;
-    return wasAllowed;
-  }
-
-  beforeAll(async () => {
-    setLogLevel('silent');
-    environment = await initializeTestEnvironment({
-      projectId: `demo-${createRandomId()}`,
-      firestore: { rules },
-    });
-  });
-  beforeEach(restoreDocuments);
-  afterAll(() => environment.cleanup());
-  return { getDatabase, writeAsAdmin, restoreDocuments, tryWrite };
 }

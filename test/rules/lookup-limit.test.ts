@@ -4,7 +4,8 @@ import { getDocsFromServer } from 'firebase/firestore';
 
 import * as queries from '@/api/repositories/implementations/firebase/queries';
 
-import { buildLogData, buildUserData, isAllowed, RULES, setUpRules } from './fixture';
+import { buildLogData, buildUserData } from './fixture';
+import { isAllowed, RULES, setUpRules } from './harness';
 import { AUTHOR_IDS, QUERY_ARGUMENTS } from '../support/client-queries';
 
 const padding = Array.from({ length: 10 }, (_, index) => `!exists(getPath('padding', '${index}'))`).join(

@@ -3,7 +3,8 @@ import { doc, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 
 import { buildOwnLogsQuery } from '@/api/repositories/implementations/firebase/queries';
 
-import { buildFollowData, buildLogData, buildUpdate, isAllowed, setUpRules } from './fixture';
+import { buildFollowData, buildLogData, buildUpdate } from './fixture';
+import { isAllowed, setUpRules } from './harness';
 
 const { getDatabase, tryWrite, writeAsAdmin } = setUpRules();
 

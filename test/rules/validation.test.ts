@@ -12,8 +12,8 @@ import {
   buildUserData,
   FUTURE,
   PAST,
-  setUpRules,
 } from './fixture';
+import { setUpRules } from './harness';
 
 const { tryWrite, writeAsAdmin } = setUpRules();
 

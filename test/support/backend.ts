@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { deleteApp, getApps } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
@@ -37,12 +35,4 @@ export async function createSignedInClient({ projectId, db }, profile = {}) {
 
 export async function closeClients() {
   await Promise.all(getApps().map(deleteApp));
-}
-
-export async function waitUntil(predicate, timeoutMs = 60_000) {
-  const deadline = Date.now() + timeoutMs;
-  while (!(await predicate())) {
-    if (Date.now() > deadline) throw new Error(`Predicate was still false after ${timeoutMs} ms`);
-    await sleep(100);
-  }
 }

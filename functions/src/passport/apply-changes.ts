@@ -1,23 +1,20 @@
-import { createHash } from 'node:crypto';
-
 import {
   EMPTY_REFERENCE_DATA,
-  getAccoladeKey,
   getLogId,
   isDefined,
   removeDuplicates,
   tallyLoggedGames,
-  type Accolade,
   type Game,
   type LogContent,
   type PlayerLine,
   type ReferenceData,
 } from '@/entities';
-import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import { tryConditionalWrite } from '../write-conflict';
+import { addAccoladeWrites } from './accolade-writes';
 import { addGameListWrites } from './game-lists';
-import { addTallyWrites, getTallyRef, readTally, type TallyEntry, type TallyState } from './tally-state';
+import { addTallyWrites, getTallyRef, readTally, type TallyEntry } from './tally-state';
 
 const CHANGE_BATCH_SIZE = 200;
 
@@ -55,34 +52,6 @@ function tallyEntries(entries: TallyEntry[], reference: ReferenceData) {
     playerIds.map((playerId) => ({ gameId: game.id, playerId, playerName: '', teamId: '', stats: {} })),
   );
   return tallyLoggedGames(entries, reference, playerLines);
-}
-
-/** A key can contain user-typed text. It is hashed unless it is already a short, valid document id. */
-function getAccoladeId(userId: string, accolade: Accolade): string {
-  const key = getAccoladeKey(accolade);
-  return `${userId}_${/^[\w.-]{1,200}$/.test(key) ? key : createHash('sha256').update(key).digest('hex')}`;
-}
-
-/** Adds a write to `batch` for each accolade that differs from `storedById`, and returns its successor. */
-function addAccoladeWrites(
-  db: Firestore,
-  batch: WriteBatch,
-  userId: string,
-  accolades: Accolade[],
-  storedById: TallyState['accoladesById'],
-): TallyState['accoladesById'] {
-  const currentById: TallyState['accoladesById'] = {};
-  for (const accolade of accolades) {
-    const id = getAccoladeId(userId, accolade);
-    currentById[id] = JSON.stringify(accolade);
-    if (currentById[id] !== storedById[id]) {
-      batch.set(db.collection('accolades').doc(id), { ...accolade, userId });
-    }
-  }
-  for (const id of Object.keys(storedById)) {
-    if (!(id in currentById)) batch.delete(db.collection('accolades').doc(id));
-  }
-  return currentById;
 }
 
 /** Applies one batch of queued changes atomically. After a write conflict, the changes stay queued. */

@@ -6,7 +6,7 @@ import { applyQueuedChanges, getChangeQueue } from './apply-changes';
 import { acquireLease } from './lease';
 import { getTallyRef } from './tally-state';
 
-export interface PassportChange {
+interface PassportChange {
   userId: string;
   /** Absent if no log changed, which recomputes the passport with the current reference data. */
   gameId?: string;

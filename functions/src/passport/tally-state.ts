@@ -21,7 +21,7 @@ export interface TallyState {
   gameListChecksums?: number[];
 }
 
-export interface StoredTally {
+interface StoredTally {
   state: TallyState;
   parts: QueryDocumentSnapshot[];
 }

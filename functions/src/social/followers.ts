@@ -3,7 +3,7 @@ import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import { getNotificationRef } from './notifications';
 
-export interface FollowerDecision {
+interface FollowerDecision {
   followeeId: string;
   followerId: string;
   /** `remove` declines a pending request or removes an accepted follower. */

@@ -44,6 +44,7 @@ function UserPassport({ user }: { user: User }) {
         <PassportOverview
           user={user}
           data={data}
+          download={passport}
           filter={filter}
           onChangeFilter={setFilter}
           getLinks={(linkFilter) => getPassportLinks({ userId: user.id, ...linkFilter })}

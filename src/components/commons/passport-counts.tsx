@@ -20,21 +20,23 @@ interface CountsRowProps {
   counts: PassportCounts;
   onOpenList(key: CountKey): void;
   isOnCover?: boolean;
+  /** A count that is not known yet. */
+  pendingKey?: CountKey;
 }
 
-export function CountsRow({ counts, onOpenList, isOnCover }: CountsRowProps) {
+export function CountsRow({ counts, onOpenList, isOnCover, pendingKey }: CountsRowProps) {
   return (
     <View className="flex-row flex-wrap">
       {COUNT_KEYS.map((key) => (
         <Pressable
           key={key}
           role="button"
-          aria-label={formatPassportCount(counts, key)}
+          aria-label={key === pendingKey ? key : formatPassportCount(counts, key)}
           onPress={() => onOpenList(key)}
           className="min-w-11 grow items-center px-1 py-2 active:opacity-60"
         >
           <Text variant="title" tone={isOnCover ? 'gold' : 'strong'}>
-            {formatNumber(counts[key])}
+            {key === pendingKey ? '–' : formatNumber(counts[key])}
           </Text>
           <Text variant="caption" tone={isOnCover ? 'on-cover' : 'muted'} className="capitalize">
             {counts[key] === 1 ? SINGULAR_NOUNS[key] : key}

@@ -10,6 +10,8 @@ export interface ConfirmOptions {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Defaults to true. */
+  isDestructive?: boolean;
 }
 
 export function ConfirmDialog({
@@ -17,6 +19,7 @@ export function ConfirmDialog({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
+  isDestructive = true,
   onAnswer,
 }: ConfirmOptions & { onAnswer(isConfirmed: boolean): void }) {
   return (
@@ -24,7 +27,11 @@ export function ConfirmDialog({
       <ScrollBody>
         <Text>{message}</Text>
         <View className="gap-2">
-          <Button variant="danger" label={confirmLabel} onPress={() => onAnswer(true)} />
+          <Button
+            variant={isDestructive ? 'danger' : 'solid'}
+            label={confirmLabel}
+            onPress={() => onAnswer(true)}
+          />
           <Button variant="outline" label={cancelLabel} onPress={() => onAnswer(false)} />
         </View>
       </ScrollBody>

@@ -22,7 +22,7 @@ export interface GameRecord {
 }
 
 /** Returns the player with the highest positive total of `statKey`. Ties go to the lowest player id. */
-export function findStatLeader(players: readonly SeenPlayer[], statKey: string): SeenPlayer | undefined {
+function findStatLeader(players: readonly SeenPlayer[], statKey: string): SeenPlayer | undefined {
   const getTotal = (player: SeenPlayer) => player.stats[statKey] ?? 0;
   const highestTotal = players.reduce((highest, player) => Math.max(highest, getTotal(player)), 0);
   if (highestTotal === 0) return undefined;

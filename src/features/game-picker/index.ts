@@ -1,4 +1,4 @@
-export { DayPicker, type ManualEntryDefaults } from './components/day-picker';
+export { DayPicker } from './components/day-picker';
 export { SeasonChecklist } from './components/season-checklist';
 export { SubjectSearch } from './components/subject-search';
 export { useCurrentGames, type SeasonSubject } from './hooks/use-schedules';

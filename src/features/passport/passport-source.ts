@@ -83,20 +83,23 @@ export async function fetchSharedAttendance(
 }
 
 /** Until `playerLines` have been downloaded, the player count is the server's. */
-export const tallySharedPassport = memoizeLastCall(
-  (
-    { logs, games, accolades, counts, privateGameCount }: SharedAttendance,
-    playerLines: PlayerLine[] | undefined,
-    reference: ReferenceIndex,
-  ): PassportSource => {
-    const passport = tallyPassport({ ...reference, logs, games, playerLines: playerLines ?? [] });
-    const players = playerLines ? passport.counts.players : counts.players;
-    return {
-      // The server's accolades are used, because they account for the owner's private games.
-      allTime: { ...passport, accolades, counts: { ...passport.counts, players } },
-      playerLines: playerLines ?? [],
-      pendingBoxScoreCount: playerLines ? 0 : games.length,
-      privateGameCount,
-    };
-  },
-);
+export function tallySharedPassport(
+  { logs, games, accolades, counts, privateGameCount }: SharedAttendance,
+  playerLines: PlayerLine[] | undefined,
+  reference: ReferenceIndex,
+): PassportSource {
+  const passport = tallyPassport({ ...reference, logs, games, playerLines: playerLines ?? [] });
+  const players = playerLines ? passport.counts.players : counts.players;
+  return {
+    // The server's accolades are used, because they account for the owner's private games.
+    allTime: { ...passport, accolades, counts: { ...passport.counts, players } },
+    playerLines: playerLines ?? [],
+    pendingBoxScoreCount: playerLines ? 0 : games.length,
+    privateGameCount,
+  };
+}
+
+/** True from when a passport needs box scores until the first of them have been downloaded. */
+export function isAwaitingPlayers({ pendingBoxScoreCount, playerLines }: PassportSource): boolean {
+  return pendingBoxScoreCount > 0 && playerLines.length === 0;
+}

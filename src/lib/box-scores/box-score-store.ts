@@ -5,8 +5,7 @@ import type { AccountStorage } from '../account-storage';
 import { createAdaptiveBatchRunner } from '../adaptive-batch';
 import { coalesceRuns } from '../concurrency';
 import { decodeBoxScores, encodeBoxScores, type BoxScoresByGameId } from './box-score-codec';
-import { UNKNOWN_TIMESTAMP } from '../logs/own-logs';
-import type { OwnLogsState } from '../logs/own-logs';
+import { UNKNOWN_TIMESTAMP, type OwnLogsState } from '../logs/own-logs';
 import { createStore, type ReadonlyStore } from '../store';
 
 const CACHE_NAME = 'box-scores';

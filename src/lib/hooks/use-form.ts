@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import type * as z from 'zod';
 
-export type FieldErrors<Values> = Partial<Record<keyof Values, string>>;
+type FieldErrors<Values> = Partial<Record<keyof Values, string>>;
 
 export type Form<Values extends object> = ReturnType<typeof useForm<Values>>;
 

@@ -17,7 +17,7 @@ const REJECTION_CODES: ServiceErrorCode[] = [
   'game-not-started',
 ];
 
-interface FlushContext extends Pick<Services, 'ownLogs' | 'connectivity'> {
+export interface FlushContext extends Pick<Services, 'ownLogs' | 'connectivity'> {
   userId: string;
   outbox: Outbox;
   replica: LogReplica;
@@ -45,10 +45,13 @@ async function sendEdit(context: FlushContext, entry: OutboxEntry, edit: LogEdit
   });
 
   const isUnused = (photoId: string) => !content.photoIds.includes(photoId);
-  context.reportPhotoFailures([
-    ...failures,
-    ...addedPhotoIds.filter(isUnused).map(() => 'over-limit' as const),
-  ]);
+  // An entry that the user changed in flight is sent again, and reports its own failures then.
+  if (context.outbox.getEntries().get(entry.game.id) === entry) {
+    context.reportPhotoFailures([
+      ...failures,
+      ...addedPhotoIds.filter(isUnused).map(() => 'over-limit' as const),
+    ]);
+  }
   const unusedPhotoIds = [...entry.unusedPhotoIds, ...edit.addedPhotoIds, ...edit.removedPhotoIds].filter(
     isUnused,
   );
@@ -107,7 +110,8 @@ async function recordResults(
 export async function flushOutbox(context: FlushContext): Promise<unknown> {
   const errorsByEntry = new Map<OutboxEntry, unknown>();
   do {
-    const entries = [...context.outbox.getEntries().values()]
+    const entries = context.outbox
+      .listActiveEntries()
       .filter((entry) => isReadyToSend(entry) && !errorsByEntry.has(entry))
       .slice(0, CONCURRENT_SEND_COUNT);
     if (entries.length === 0) break;

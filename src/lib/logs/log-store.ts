@@ -9,11 +9,10 @@ import {
 } from '@/entities';
 
 import type { AccountStorage } from '../account-storage';
-import { coalesceRuns, createMutex } from '../concurrency';
+import { createMutex } from '../concurrency';
 import { createStore, type ReadonlyStore } from '../store';
-import { encodeQueuedPhotos, hasUnencodedPhotos } from './encode-queued-photos';
-import { flushOutbox } from './flush-outbox';
 import { createLogReplica } from './log-replica';
+import { createLogSync } from './log-sync';
 import { createOutbox } from './outbox';
 import {
   appendDeletion,
@@ -56,53 +55,38 @@ export async function openLogStore(userId: string, storage: AccountStorage, serv
   const computeState = () => mergeOwnLogs(userId, replica.getState(), outbox.getEntries());
   const state = createStore(computeState());
   for (const source of [outbox, replica]) source.subscribe(() => state.setState(computeState()));
-  const syncError = createStore<unknown>(undefined);
   const lastSave = createStore<SaveEvent | undefined>(undefined);
   const lastPhotoFailures = createStore<PhotoFailure[]>([]);
   // Keeps pruning from removing a file that is staged but not yet queued.
   const runWithStagingLock = createMutex();
-  const pruneStagedFiles = () =>
-    runWithStagingLock(() => staging.pruneFiles([...outbox.getEntries().values()]));
   const getStoredLog = (gameId: string) => replica.getState().logsByGameId.get(gameId);
 
   function reportPhotoFailures(failures: PhotoFailure[]): void {
     if (failures.length > 0) lastPhotoFailures.setState(failures);
   }
 
-  const syncWithServer = coalesceRuns(async () => {
-    const flushError = await flushOutbox({
-      ...services,
-      userId,
-      outbox,
-      replica,
-      uploads,
-      reportPhotoFailures,
+  function pruneStagedFiles(): Promise<void> {
+    return runWithStagingLock(async () => {
+      // After a sign-out, a newer session of the same user may own the staged files.
+      if (!outbox.isPaused()) await staging.pruneFiles(outbox.listActiveEntries());
     });
+  }
+
+  const sync = createLogSync({
+    ...services,
+    userId,
+    outbox,
+    replica,
+    staging,
+    uploads,
+    reportPhotoFailures,
+    pruneStagedFiles,
+  });
+
+  state.subscribe(() => {
     const isRejected = (gameId: string) => state.getState().rejectedByGameId.has(gameId);
     if (lastSave.getState()?.gameIds.some(isRejected)) lastSave.setState(undefined);
-    if (!flushError || services.connectivity.isOnline()) await replica.pullChanges();
-    await pruneStagedFiles();
-    if (flushError) throw flushError;
   });
-
-  const encodePhotos = coalesceRuns(async () => {
-    reportPhotoFailures(await encodeQueuedPhotos(outbox, staging));
-    await pruneStagedFiles();
-  });
-
-  async function syncLogs(): Promise<void> {
-    try {
-      if (hasUnencodedPhotos(outbox)) {
-        // Other logs do not wait for the encoding. An error here recurs in the sync below.
-        void Promise.allSettled([syncWithServer()]);
-        await encodePhotos();
-      }
-      await syncWithServer();
-      syncError.setState(undefined);
-    } catch (error) {
-      syncError.setState(error);
-    }
-  }
 
   async function stageDraft({ game, content, baseContent, photoSources = [] }: LogDraft) {
     const { photos, failures } = await staging.stageSources(photoSources);
@@ -128,19 +112,16 @@ export async function openLogStore(userId: string, storage: AccountStorage, serv
       reportPhotoFailures(stagedDrafts.flatMap(({ failures }) => failures));
       const gameIds = drafts.map(({ game }) => game.id);
       if (isComplete) lastSave.setState({ gameIds, previousLogs, currentLogs: state.getState().logs });
-      void syncLogs();
+      void sync.syncLogs();
     });
   }
 
   return {
+    ...sync,
     state: state as ReadonlyStore<OwnLogsState>,
-    /** The error of the last sync, or undefined if it succeeded. */
-    syncError: syncError as ReadonlyStore<unknown>,
     /** Reset by a deletion, and when the server refuses the save. */
     lastSave: lastSave as ReadonlyStore<SaveEvent | undefined>,
     lastPhotoFailures: lastPhotoFailures as ReadonlyStore<PhotoFailure[]>,
-    /** Encodes and sends queued changes, then pulls the server's. Never rejects; see `syncError`. */
-    syncLogs,
     saveLogs,
     getQueuedPhotoUri: staging.getPhotoUri,
 
@@ -157,7 +138,7 @@ export async function openLogStore(userId: string, storage: AccountStorage, serv
         [game.id, appendDeletion(entries.get(game.id), game, getStoredLog(game.id))],
       ]);
       lastSave.setState(undefined);
-      void syncLogs();
+      void sync.syncLogs();
     },
 
     /** Drops a rejected entry, which leaves the server's version of the log, if any. */
@@ -168,10 +149,10 @@ export async function openLogStore(userId: string, storage: AccountStorage, serv
         (id) => !stored?.log.photoIds.includes(id),
       );
       await outbox.updateEntry(game.id, () => ({ ...createEmptyEntry(game), unusedPhotoIds }));
-      void syncLogs();
+      void sync.syncLogs();
     },
 
-    /** Removes all of the user's files from the MediaStore and from staging. Requires a connection. */
+    /** Removes all of the user's files from the MediaStore and from staging. Requires a connection and a paused sync. */
     async removeAllPhotoFiles(): Promise<void> {
       await replica.pullChanges();
       const entries = outbox.getEntries();

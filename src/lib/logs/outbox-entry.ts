@@ -14,7 +14,7 @@ export interface UnencodedPhoto {
   /** Absent for a picked file, whose original is staged. */
   rollPhotoId?: string;
   takenAt?: number;
-  /** How many times its encoding has started. */
+  /** How many encodings have started, except those that failed while offline. */
   attemptCount: number;
 }
 
@@ -87,9 +87,9 @@ export function appendDeletion(
   };
 }
 
-export function countEncodingAttempt(entry: OutboxEntry, photoId: string): OutboxEntry {
+export function setAttemptCount(entry: OutboxEntry, photoId: string, attemptCount: number): OutboxEntry {
   const unencodedPhotos = entry.unencodedPhotos.map((photo) =>
-    photo.id === photoId ? { ...photo, attemptCount: photo.attemptCount + 1 } : photo,
+    photo.id === photoId ? { ...photo, attemptCount } : photo,
   );
   return { ...entry, unencodedPhotos };
 }

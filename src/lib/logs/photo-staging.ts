@@ -1,7 +1,11 @@
 import { getErrorCode, type Services } from '@/api/repositories/interfaces';
 import { createRandomId, getLogId, getPhotoStorageKey, type Photo } from '@/entities';
 
+import { runWithTimeout } from '../timeout';
 import type { OutboxEntry, QueuedPhoto, UnencodedPhoto } from './outbox-entry';
+
+/** Allows for the download of an original from iCloud. */
+const ENCODING_TIMEOUT_MS = 90_000;
 
 export type PhotoSource = { pickedUri: string } | { rollPhotoId: string; takenAt: number };
 
@@ -42,6 +46,7 @@ export function createPhotoStaging(
 
   return {
     getPhotoUri,
+    removeOriginal: (photo: UnencodedPhoto) => stagedPhotos.removeFile(getOriginalName(photo)),
 
     /** Makes `sources` readable after a restart, without decoding them. */
     async stageSources(sources: readonly PhotoSource[]): Promise<PhotoResults<UnencodedPhoto>> {
@@ -56,7 +61,9 @@ export function createPhotoStaging(
     async encodePhoto(gameId: string, photo: UnencodedPhoto): Promise<Photo> {
       const uri = await getPhotoUri(photo);
       if (!uri) throw new Error(`The original of photo ${photo.id} is not staged`);
-      const { bytes, width, height } = await images.encodeImage(uri);
+      const { bytes, width, height } = await runWithTimeout(ENCODING_TIMEOUT_MS, () =>
+        images.encodeImage(uri),
+      );
       const storageKey = getEncodedName(photo);
       await stagedPhotos.writeFile(storageKey, bytes);
       const takenAt = photo.takenAt && Math.round(photo.takenAt);

@@ -3,8 +3,13 @@
 /** Imitates the system's text size, which the browser lacks. Each text keeps its own `maxFontSizeMultiplier`. */
 export function applyFontScale(fontScale) {
   function getMaxScale(element) {
-    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))]?.return;
-    for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+    if (!fiberKey) throw new Error(`Element ${element.tagName} has no React fiber to read its props from`);
+    for (
+      let fiber = element[fiberKey].return;
+      fiber && typeof fiber.type !== 'string';
+      fiber = fiber.return
+    ) {
       const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
       if (allowFontScaling === false) return 1;
       if (maxFontSizeMultiplier) return maxFontSizeMultiplier;

@@ -1,5 +1,5 @@
 import { createJpegFile } from '../../support/jpeg';
-import { createGamePhoto, fillManualGame, saveLog } from '../support/flows';
+import { createBallparkPhoto, fillManualGame, saveLog } from '../support/flows';
 
 function pressButtons(...names) {
   return async (app) => {
@@ -44,16 +44,10 @@ export function listRoutes({ user, friend, stranger, manualGame }) {
 }
 
 export async function addRollPhotos(app) {
-  const createBallparkPhoto = (localTime, distanceMeters) =>
-    createGamePhoto('ballpark.jpg', {
-      takenAt: `${localTime}:00-04:00`,
-      venueId: 'fenway-park',
-      distanceMeters,
-    });
   const files = await Promise.all([
-    createBallparkPhoto('2024-07-04T16:00', 40),
-    createBallparkPhoto('2023-05-10T14:00', 40),
-    createBallparkPhoto('2023-05-11T14:00', 40),
+    createBallparkPhoto('2024-07-04T16:00'),
+    createBallparkPhoto('2023-05-10T14:00'),
+    createBallparkPhoto('2023-05-11T14:00'),
     createBallparkPhoto('2023-05-12T14:00', 800),
   ]);
   await app.configureCameraRoll({ files });

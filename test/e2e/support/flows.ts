@@ -53,6 +53,14 @@ export function createGamePhoto(
   return createJpegFile(name, { takenAt, location: offsetPosition(getVenue(venueId), distanceMeters) });
 }
 
+export function createBallparkPhoto(localTime, distanceMeters = 40) {
+  return createGamePhoto(`${localTime.slice(0, 10)}.jpg`, {
+    takenAt: `${localTime}:00-04:00`,
+    venueId: 'fenway-park',
+    distanceMeters,
+  });
+}
+
 export async function openPhotoFinder(app, rollOptions) {
   await app.openTab('Log');
   await app.configureCameraRoll(rollOptions);
@@ -75,7 +83,7 @@ export async function waitForCache(app, ...expectedTexts) {
 }
 
 /** Saves a log with a note, tagging a follower who has left since the form opened. */
-export async function saveRefusedLog(openApp, user, contextOptions) {
+export async function saveRejectedLog(openApp, user, contextOptions) {
   const follower = await createTestUser({ displayName: 'Former follower' });
   await createFollow(admin.db, follower.id, user.id);
   const app = await openApp(user, { path: '/games/home/log', ...contextOptions });

@@ -26,9 +26,15 @@ export function useAccountDeletion() {
   const { logStore, storage } = useSession();
   return useMutation({
     mutationFn: async () => {
-      // Files go first, because a remote MediaStore needs the account's credentials.
-      await logStore.removeAllPhotoFiles();
-      await accounts.deleteAccount();
+      await logStore.pauseSync();
+      try {
+        // Files go first, because a remote MediaStore needs the account's credentials.
+        await logStore.removeAllPhotoFiles();
+        await accounts.deleteAccount();
+      } catch (error) {
+        logStore.resumeSync();
+        throw error;
+      }
       await storage.removeAllRecords();
     },
   });

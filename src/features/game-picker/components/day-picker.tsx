@@ -29,7 +29,7 @@ import { useNow } from '@/lib/hooks/use-now';
 import { DayGames, EmptyDay } from './day-games';
 import { useCurrentGames, useGamesOnDate, useLeagueSchedule } from '../hooks/use-schedules';
 
-export interface ManualEntryDefaults {
+interface ManualEntryDefaults {
   sport?: Sport;
   date: LocalDate;
 }

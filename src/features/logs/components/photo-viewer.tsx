@@ -22,6 +22,8 @@ function PhotoPage({ userId, photoId }: { userId: string; photoId: string }) {
         <Image
           source={{ uri }}
           accessibilityLabel="Photo from the game"
+          // A disk cache would keep a copy of an unencoded original, with its location.
+          cachePolicy="memory"
           contentFit="contain"
           style={StyleSheet.absoluteFill}
         />

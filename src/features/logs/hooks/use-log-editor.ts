@@ -99,7 +99,12 @@ export function useLogEditor(game: Game | undefined, manualDefaults: ManualGameD
     const message = 'You already have a log of these teams on this date. Both would count in your passport.';
     return (
       !isRepeated ||
-      requestConfirmation({ title: 'Log this game again?', message, confirmLabel: 'Save anyway' })
+      requestConfirmation({
+        title: 'Log this game again?',
+        message,
+        confirmLabel: 'Save anyway',
+        isDestructive: false,
+      })
     );
   }
 

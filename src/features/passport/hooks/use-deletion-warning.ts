@@ -18,7 +18,7 @@ export function useDeletionWarning(): (log: GameLog) => string {
       tallyLoggedGames(remainingLogs, reference),
     );
     const losses = [
-      ...lost.venues.map(({ venue }) => `your ${venue.name} stamp`),
+      ...lost.venues.map(({ venue }) => `your stamp for ${venue.name}`),
       ...lost.accolades.map((accolade) => `the “${getAccoladeTitle(accolade, reference)}” accolade`),
       ...(log.note ? ['your note'] : []),
       ...(log.photoIds.length > 0 ? [formatCount(log.photoIds.length, 'photo')] : []),

@@ -12,6 +12,7 @@ import { FOLLOW_DEPENDENT_KEY } from '@/lib/shared-queries';
 
 import {
   fetchSharedAttendance,
+  isAwaitingPlayers,
   tallyOwnPassport,
   tallySharedPassport,
   type PassportSource,
@@ -53,16 +54,15 @@ function useSharedPassport(userId: string, isEnabled: boolean): AsyncResult<Pass
     queryFn: gameIds ? ({ signal }) => services.catalogue.getPlayerLines(gameIds, signal) : skipToken,
   });
 
+  const currentLines = games === attendance.data?.games ? playerLines.data : undefined;
+  const source = useMemo(
+    () => attendance.data && tallySharedPassport(attendance.data, currentLines, reference),
+    [attendance.data, currentLines, reference],
+  );
+
   const failed = [counts, attendance, playerLines].find(({ error }) => error);
   return {
-    data:
-      attendance.data && !counts.error
-        ? tallySharedPassport(
-            attendance.data,
-            games === attendance.data.games ? playerLines.data : undefined,
-            reference,
-          )
-        : undefined,
+    data: counts.error ? undefined : source,
     error: failed?.error,
     refetch: () => failed?.refetch(),
   };
@@ -97,10 +97,7 @@ export function usePassport(
   const sharedPassport = useSharedPassport(userId, isLoaded && !isOwn);
   const { data: source, error, refetch } = isOwn ? ownPassport : sharedPassport;
   const data = useMemo(() => {
-    if (!source) return undefined;
-    if (requiresPlayers && source.pendingBoxScoreCount > 0 && source.playerLines.length === 0) {
-      return undefined;
-    }
+    if (!source || (requiresPlayers && isAwaitingPlayers(source))) return undefined;
     const filtered = filterPassport(source.allTime, { year, leagueId }, source.playerLines, reference);
     const leagueName = source.allTime.games.find(({ league }) => league.id === leagueId)?.league.name;
     return { ...source, filtered, filterLabel: joinWithDots(leagueName, year?.toString()) };

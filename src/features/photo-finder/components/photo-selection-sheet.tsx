@@ -62,7 +62,11 @@ export function PhotoSelectionSheet({ photos, onConfirm, onClose }: PhotoSelecti
       />
       <Footer>
         <Button
-          label={`Add with ${formatCount(selectedPhotos.length, 'photo')}`}
+          label={
+            selectedPhotos.length > 0
+              ? `Add with ${formatCount(selectedPhotos.length, 'photo')}`
+              : 'Tick your photos'
+          }
           isDisabled={selectedPhotos.length === 0}
           onPress={() => onConfirm(sortByTime(selectedPhotos))}
         />

@@ -8,7 +8,7 @@ import { addDays, getDeviceTimeZone, getYear, toTimestamp, type LocalDate, type 
 
 const DAYS_PER_YEAR = 366;
 
-export interface RangeSelection {
+interface RangeSelection {
   preset: 'recent' | 'all' | 'custom' | number;
   /** Both dates are inclusive, in the device's time zone. */
   firstDate: LocalDate;

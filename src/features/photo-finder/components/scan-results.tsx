@@ -91,7 +91,7 @@ export function ScanResults({ range, access, header, footer, onRestart, onOpenLo
       {!isScanning && unambiguousGames.length > 1 && (
         <Footer>
           <Button
-            label={`Add all ${unambiguousGames.length} clear matches`}
+            label={`Add all clear matches (${unambiguousGames.length})`}
             isLoading={suggestions.savingGameIds.length > 0}
             onPress={() => suggestions.addGames(unambiguousGames.map((game) => ({ game })))}
           />

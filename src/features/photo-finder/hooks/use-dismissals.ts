@@ -7,7 +7,7 @@ import { formatCount } from '@/lib/format';
 
 const TABLE = 'dismissed-suggestions';
 
-export interface DismissedSuggestion {
+interface DismissedSuggestion {
   gameId: string;
   dismissedAt: number;
 }

@@ -9,7 +9,7 @@ import { useDismissals } from './use-dismissals';
 import type { ScanState } from './use-scan';
 import { applyLayout, extendLayout, type GroupLayout } from '../scan/stable-layout';
 
-export interface AcceptedSuggestion {
+interface AcceptedSuggestion {
   game: Game;
   /** The photos that the user chose to attach. */
   photos?: MatchedPhoto[];

@@ -12,7 +12,7 @@ import {
   type VenueLocation,
 } from '@/entities';
 
-export type LocatedPhoto = Required<PhotoMetadata>;
+type LocatedPhoto = Required<PhotoMetadata>;
 
 interface Schedule {
   venues: VenueLocation[];

@@ -40,7 +40,7 @@ export interface ScanProgress {
   matches: GameMatch[];
 }
 
-export interface ScanOptions {
+interface ScanOptions {
   cameraRoll: Pick<CameraRoll, 'listPhotos' | 'readLocation'>;
   catalogue: Pick<CatalogueRepository, 'getVenueSchedule'>;
   cache: LocationCache;

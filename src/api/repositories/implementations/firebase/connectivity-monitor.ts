@@ -4,7 +4,7 @@ import type { Connectivity } from '../../interfaces';
 
 const PROBE_INTERVAL_MS = 3000;
 
-export interface ConnectivityMonitor extends Connectivity {
+interface ConnectivityMonitor extends Connectivity {
   reportStatus(isOnline: boolean): void;
 }
 

@@ -9,6 +9,7 @@ import { formatMonth, formatRecord, joinWithDots } from '@/lib/format';
 
 import type { PassportData } from '../../hooks/use-passport';
 import type { PassportLinks } from '../../links';
+import { isAwaitingPlayers } from '../../passport-source';
 
 const LONG_NAME_LENGTH = 24;
 
@@ -41,6 +42,7 @@ export function PassportCover({
   const { reference } = useCatalogue();
   const { allTime, filtered, filterLabel } = data;
   const [firstGame] = allTime.games;
+  const isPlayerCountKnown = filtered.counts.players > 0 || !isAwaitingPlayers(data);
   const favoriteTeams = user.favoriteTeamIds.map((id) => reference.teamsById.get(id)).filter(isDefined);
   const unseenTeams = favoriteTeams.filter(({ id }) => !allTime.teams.some(({ team }) => team.id === id));
 
@@ -74,7 +76,12 @@ export function PassportCover({
               {filterLabel}
             </Text>
           )}
-          <CountsRow isOnCover counts={filtered.counts} onOpenList={links.openList} />
+          <CountsRow
+            isOnCover
+            counts={filtered.counts}
+            pendingKey={isPlayerCountKnown ? undefined : 'players'}
+            onOpenList={links.openList}
+          />
         </View>
         {favoriteTeams.map(({ id }) => {
           const seen = filtered.teams.find(({ team }) => team.id === id);

@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
+import type { AsyncResult } from '@/components/commons/states';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { ScrollBody } from '@/components/ui/scrolling';
@@ -36,9 +37,23 @@ function FirstGamePrompt({ onLogGame, onOpenFinder }: FirstGameActions) {
   );
 }
 
+type Download = Omit<AsyncResult<unknown>, 'data'>;
+
+function PendingBoxScoresNotice({ gameCount, error, refetch }: Download & { gameCount: number }) {
+  const subject = `stats from ${formatCount(gameCount, 'game')}`;
+  if (!error) return <Notice icon={Info} message={`Loading player ${subject}…`} />;
+  return (
+    <Notice icon={Info} message={`Player ${subject} haven't loaded yet.`}>
+      <Button variant="outline" label="Try again" onPress={refetch} />
+    </Notice>
+  );
+}
+
 interface PassportOverviewProps {
   user: User;
   data: PassportData;
+  /** The state of the download of any box scores that `data` lacks. */
+  download: Download;
   filter: PassportFilter;
   onChangeFilter(filter: PassportFilter): void;
   getLinks(filter: PassportFilter): PassportLinks;
@@ -49,6 +64,7 @@ interface PassportOverviewProps {
 export function PassportOverview({
   user,
   data,
+  download,
   filter,
   onChangeFilter,
   getLinks,
@@ -71,12 +87,6 @@ export function PassportOverview({
           message={`Not shown: ${formatCount(privateGameCount, 'private game')} that ${user.displayName} entered manually.`}
         />
       )}
-      {pendingBoxScoreCount > 0 && (
-        <Notice
-          icon={Info}
-          message={`Players from ${formatCount(pendingBoxScoreCount, 'game')} will be added when syncing finishes.`}
-        />
-      )}
       {hasGames ? (
         <PassportFilters games={allTime.games} filter={filter} onChange={onChangeFilter} />
       ) : (
@@ -93,6 +103,9 @@ export function PassportOverview({
           />
           {hasGames && (
             <AccoladeShelf passport={allTime} privateGameCount={privateGameCount} links={getLinks({})} />
+          )}
+          {pendingBoxScoreCount > 0 && (
+            <PendingBoxScoresNotice gameCount={pendingBoxScoreCount} {...download} />
           )}
           <HighlightSections passport={data.filtered} links={getLinks(filter)} />
         </>

@@ -12,7 +12,7 @@ import { GameRow, sortByGameCount, TeamRow, VenueRow } from '../lists/rows';
 
 const PREVIEW_ROW_COUNT = 5;
 
-export interface Fact {
+interface Fact {
   label: string;
   value: string | number;
 }
