@@ -5,7 +5,7 @@ import { MINUTE_MS, type LoggedGame } from '@/entities';
 
 const USER_STALE_TIME_MS = 10 * MINUTE_MS;
 
-/** The key prefix of every query whose result depends on follows. Invalidate it after a follow changes. */
+/** The key prefix of every query whose result depends on follows. Refresh it after a follow changes. */
 export const FOLLOW_DEPENDENT_KEY = 'follow-dependent';
 
 /** Holds the first page of the feed on the device. */

@@ -9,6 +9,7 @@ import { useSession } from '@/context/session-context';
 import { commentBodySchema, createRandomId, type Comment, type GameLog } from '@/entities';
 import { useForm } from '@/lib/hooks/use-form';
 import { UNKNOWN_TIMESTAMP } from '@/lib/logs/own-logs';
+import { refreshQueries } from '@/lib/query-cache';
 
 const COMMENTS_KEY = 'comments';
 const PAGE_SIZE = 30;
@@ -45,7 +46,7 @@ export function useCommentDeletion() {
   return useMutation({
     mutationFn: (comment: Comment) => comments.deleteComment(userId, comment),
     onError: showError,
-    onSuccess: (_, comment) => queryClient.invalidateQueries({ queryKey: [COMMENTS_KEY, comment.logId] }),
+    onSuccess: (_, comment) => refreshQueries(queryClient, [COMMENTS_KEY, comment.logId]),
   });
 }
 
@@ -68,7 +69,7 @@ export function useCommentDraft(log: GameLog) {
       await comments.postComment({ id, body, userId, logId: log.id, logOwnerId: log.userId });
       lastAttemptRef.current = null;
       form.setValue('body', '');
-      await queryClient.invalidateQueries({ queryKey: [COMMENTS_KEY, log.id] });
+      await refreshQueries(queryClient, [COMMENTS_KEY, log.id]);
       onPosted();
     });
   }

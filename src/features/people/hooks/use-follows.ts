@@ -4,6 +4,7 @@ import { useFeedback } from '@/context/feedback-context';
 import { useServices } from '@/context/services-context';
 import { useSession } from '@/context/session-context';
 import { getInitialFollowStatus, type Follow, type FollowStatus, type User } from '@/entities';
+import { refreshQueries } from '@/lib/query-cache';
 import { FOLLOW_DEPENDENT_KEY } from '@/lib/shared-queries';
 
 const FOLLOWERS_KEY = [FOLLOW_DEPENDENT_KEY, 'followers'];
@@ -26,7 +27,7 @@ export function useFollowToggle(followee: User) {
     onError: showError,
     onSuccess(_, status) {
       queryClient.setQueryData(queryKey, status);
-      void queryClient.invalidateQueries({ queryKey: [FOLLOW_DEPENDENT_KEY] });
+      void refreshQueries(queryClient, [FOLLOW_DEPENDENT_KEY]);
     },
   });
 
@@ -61,6 +62,6 @@ export function useFollowerDecision(followerId: string) {
   return useMutation({
     mutationFn: (action: 'approve' | 'remove') => follows.updateFollower(followerId, action),
     onError: showError,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: FOLLOWERS_KEY }),
+    onSuccess: () => refreshQueries(queryClient, FOLLOWERS_KEY),
   });
 }
