@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import type * as z from 'zod';
 
 type FieldErrors<Values> = Partial<Record<keyof Values, string>>;
@@ -27,14 +27,21 @@ export function useForm<Values extends object>(getInitialValues: Values | (() =>
   ): Promise<void> {
     if (isSubmittingRef.current) return;
     const result = schema.safeParse(values);
-    const errors: FieldErrors<Values> = {};
-    for (const { path, message } of result.error?.issues ?? []) errors[path[0] as keyof Values] ??= message;
-    setFieldErrors(errors);
-    setSubmitError(undefined);
-    if (!result.success) return;
+    if (!result.success) {
+      const errors: FieldErrors<Values> = {};
+      for (const { path, message } of result.error.issues) errors[path[0] as keyof Values] ??= message;
+      setFieldErrors(errors);
+      setSubmitError(undefined);
+      return;
+    }
 
     isSubmittingRef.current = true;
-    setIsSubmitting(true);
+    // As a transition, this render does not delay an action that finishes at once and leaves the screen.
+    startTransition(() => {
+      setFieldErrors({});
+      setSubmitError(undefined);
+      setIsSubmitting(true);
+    });
     try {
       await action(result.data);
     } catch (error) {
