@@ -22,6 +22,11 @@ module.exports = {
       ...sharedConfig,
       displayName: 'adapters',
       preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        'node_modules/(?!(@?react-native|@?expo|@react-navigation|@gluestack-ui|lucide-react-native|standard-navigation))',
+      ],
       testMatch: ['<rootDir>/test/adapters/**/*.test.ts?(x)'],
     },
   ],

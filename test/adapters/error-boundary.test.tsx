@@ -5,11 +5,6 @@ import { Text } from 'react-native';
 import { ErrorBoundary } from '@/app/error-boundary';
 import { SettingsError } from '@/lib/settings';
 
-// These packages ship only ES modules for React Native, which Jest does not transform.
-jest.mock('lucide-react-native/icons/circle-alert', () => 'Icon');
-jest.mock('lucide-react-native/icons/wifi-off', () => 'Icon');
-jest.mock('@/components/ui/button', () => ({ Button: 'Button' }));
-
 function Child({ getError }) {
   if (getError()) throw getError();
   return <Text>Recovered</Text>;
@@ -35,6 +30,6 @@ test('"Try again" renders the children again', () => {
   const getError = jest.fn(() => new Error('Render failed'));
   renderChild(getError);
   getError.mockReturnValue(undefined);
-  fireEvent.press(screen.root.findByProps({ label: 'Try again' }));
+  fireEvent.press(screen.getByText('Try again'));
   expect(screen.queryByText('Recovered')).not.toBeNull();
 });

@@ -159,3 +159,11 @@ test("another fan's passport is read-only", async ({ openApp }) => {
   await app.expectButtons('Log this game too');
   await expect(app.getByRole('button', 'Edit log')).toHaveCount(0);
 });
+
+test("another fan's players load after their passport", async ({ openApp }) => {
+  const friend = await createUserWithLogs([HOME_GAME, AWAY_GAME]);
+  await expect.poll(() => readServerCounts(friend.id)).toMatchObject({ games: 2 });
+  const app = await openApp(await createTestUser(), { path: `/fans/${friend.id}/passport` });
+  await app.pressButton('2 players');
+  await app.expectButtons(/^Otis Quill .* 50 points/);
+});
