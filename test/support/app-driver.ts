@@ -9,12 +9,19 @@ export function createAppDriver(page) {
   const pressButton = (name) => getByRole('button', name).click();
   const fillField = (label, text) => getByRole('textbox', label).fill(text);
 
+  async function fillCredentials(email, password) {
+    await pressButton('Use a password instead');
+    await fillField('E-mail address', email);
+    await fillField('Password', password);
+  }
+
   return {
     page,
     getByRole,
     getText,
     pressButton,
     fillField,
+    fillCredentials,
     openTab: (name) => getByRole('tab', name).click(),
     selectOption: (name) => getByRole('radio', name).first().click(),
     toggleCheckbox: (name) => getByRole('checkbox', name).last().click(),
@@ -26,9 +33,7 @@ export function createAppDriver(page) {
     },
 
     async submitPassword(email, password = PASSWORD) {
-      await pressButton('Use a password instead');
-      await fillField('E-mail address', email);
-      await fillField('Password', password);
+      await fillCredentials(email, password);
       await pressButton('Sign in');
     },
 

@@ -67,10 +67,13 @@ export function ErrorState({
   );
 }
 
-export interface AsyncResult<Data> {
-  data: Data | undefined;
+export interface AsyncStatus {
   error: unknown;
   refetch(): unknown;
+}
+
+export interface AsyncResult<Data> extends AsyncStatus {
+  data: Data | undefined;
 }
 
 interface AsyncContentProps<Data> {

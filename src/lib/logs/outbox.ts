@@ -12,14 +12,14 @@ export type Outbox = ReturnType<typeof createOutbox>;
 export function createOutbox(storage: AccountStorage) {
   const store = createStore<OutboxEntries>(new Map());
   const runExclusive = createMutex();
-  const isPaused = createStore(false);
+  let isPaused = false;
 
   /** Applies the changes that `getChanges` derives from the current entries. Undefined removes an entry. */
   function updateEntries(
     getChanges: (entries: OutboxEntries) => [gameId: string, entry: OutboxEntry | undefined][],
   ): Promise<void> {
     return runExclusive(async () => {
-      if (isPaused.getState()) throw new Error('The outbox is paused');
+      if (isPaused) throw new Error('The outbox is paused');
       const changes = getChanges(store.getState());
       if (changes.length === 0) return;
       const writes = changes.flatMap(([gameId, entry]) => (entry ? [[gameId, entry] as const] : []));
@@ -36,11 +36,14 @@ export function createOutbox(storage: AccountStorage) {
     getEntries: store.getState,
     subscribe: store.subscribe,
     updateEntries,
-    isPaused: isPaused.getState,
-    setIsPaused: isPaused.setState,
+    isPaused: () => isPaused,
+
+    setIsPaused(value: boolean): void {
+      isPaused = value;
+    },
 
     /** Returns the entries that background work may act on, which is none while paused. */
-    listActiveEntries: (): OutboxEntry[] => (isPaused.getState() ? [] : [...store.getState().values()]),
+    listActiveEntries: (): OutboxEntry[] => (isPaused ? [] : [...store.getState().values()]),
 
     /** Has no effect if `gameId` has no entry. */
     updateEntry: (gameId: string, getNextEntry: (entry: OutboxEntry) => OutboxEntry): Promise<void> =>

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { DateButton } from '@/components/commons/date-field/date-button';
 import { DayGrid, type DayGridProps } from '@/components/commons/date-field/day-grid';
 import { CardsSkeleton } from '@/components/commons/loading';
-import { EmptyState, type AsyncResult } from '@/components/commons/states';
+import { EmptyState, type AsyncStatus } from '@/components/commons/states';
 import { Button, IconButton } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chips';
 import { Notice } from '@/components/ui/notice';
@@ -34,7 +34,7 @@ interface ManualEntryDefaults {
   date: LocalDate;
 }
 
-function CatalogueStatus({ error, refetch }: Omit<AsyncResult<unknown>, 'data'>) {
+function CatalogueStatus({ error, refetch }: AsyncStatus) {
   if (!error) return <CardsSkeleton cardCount={2} />;
   return (
     <EmptyState

@@ -91,11 +91,10 @@ export function useLogEditor(game: Game | undefined, manualDefaults: ManualGameD
 
   /** A doubleheader has the same teams on one date, so a repeat needs a confirmation and is not an error. */
   async function confirmIfRepeated(newGame: Game): Promise<boolean> {
+    const matchupKey = getMatchupKey(newGame);
     const isRepeated = logStore.state
       .getState()
-      .logs.some(
-        (logged) => logged.game.id !== newGame.id && getMatchupKey(logged.game) === getMatchupKey(newGame),
-      );
+      .logs.some((logged) => logged.game.id !== newGame.id && getMatchupKey(logged.game) === matchupKey);
     const message = 'You already have a log of these teams on this date. Both would count in your passport.';
     return (
       !isRepeated ||

@@ -1,19 +1,21 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { BrandMark, CoverBackground } from '@/components/commons/brand';
+import { BrandMark } from '@/components/commons/brand';
 import { LoadingRegion } from '@/components/commons/loading';
 import { Text } from '@/components/ui/text';
 import { useThemeColors } from '@/components/ui/theme';
 import { useOwnLogs } from '@/context/session-context';
 import { formatCount } from '@/lib/format';
 
+import { CoverFrame } from './cover-frame';
+
 /** A closed passport. On the user's own, it counts the games that a new device has downloaded. */
 export function LoadingCover({ isOwn = false }: { isOwn?: boolean }) {
   const downloadedCount = useOwnLogs().logs.length;
   return (
     <LoadingRegion className="flex-1 overflow-hidden px-4 pt-3">
-      <CoverBackground className="rounded-2xl p-1.5">
-        <View className="items-center gap-4 rounded-xl border border-gold/50 px-3 py-12">
+      <CoverFrame>
+        <View className="items-center gap-4 px-3 py-12">
           <BrandMark size={64} />
           <ActivityIndicator aria-hidden color={useThemeColors().gold} />
           <Text variant="caption" tone="on-cover" className="text-center">
@@ -22,7 +24,7 @@ export function LoadingCover({ isOwn = false }: { isOwn?: boolean }) {
               : 'Opening the passport…'}
           </Text>
         </View>
-      </CoverBackground>
+      </CoverFrame>
     </LoadingRegion>
   );
 }

@@ -1,12 +1,13 @@
 import { Pressable, View } from 'react-native';
 
-import { BrandMark, CoverBackground } from '@/components/commons/brand';
+import { BrandMark } from '@/components/commons/brand';
 import { CountsRow } from '@/components/commons/passport-counts';
 import { Text } from '@/components/ui/text';
 import { useCatalogue } from '@/context/catalogue-context';
 import { isDefined, type SeenTeam, type User } from '@/entities';
 import { formatMonth, formatRecord, joinWithDots } from '@/lib/format';
 
+import { CoverFrame } from './cover-frame';
 import type { PassportData } from '../../hooks/use-passport';
 import type { PassportLinks } from '../../links';
 import { isAwaitingPlayers } from '../../passport-source';
@@ -47,54 +48,50 @@ export function PassportCover({
   const unseenTeams = favoriteTeams.filter(({ id }) => !allTime.teams.some(({ team }) => team.id === id));
 
   return (
-    <CoverBackground className="rounded-2xl p-1.5">
-      <View className="rounded-xl border border-gold/50">
-        <View className="items-center gap-1 px-3 pb-4 pt-5">
-          <Text variant="overline" tone="gold" className="text-center">
-            Grandstamp · Fan passport
-          </Text>
-          <View className="py-2">
-            <BrandMark size={64} />
-          </View>
-          <Text
-            variant={user.displayName.length > LONG_NAME_LENGTH ? 'title' : 'display'}
-            tone="gold"
-            className="max-w-full text-center uppercase"
-          >
-            {user.displayName}
-          </Text>
-          <Text variant="caption" tone="on-cover" className="text-center">
-            {joinWithDots(
-              `@${user.handle}`,
-              firstGame && `Fan since ${formatMonth(firstGame.date)}`.replaceAll(' ', '\u00a0'),
-            )}
-          </Text>
+    <CoverFrame>
+      <View className="items-center gap-1 px-3 pb-4 pt-5">
+        <Text variant="overline" tone="gold" className="text-center">
+          Grandstamp · Fan passport
+        </Text>
+        <View className="py-2">
+          <BrandMark size={64} />
         </View>
-        <View className="border-t border-gold/50 px-0.5 py-1.5">
-          {filterLabel !== '' && (
-            <Text variant="overline" tone="gold" className="pt-1 text-center">
-              {filterLabel}
-            </Text>
+        <Text
+          variant={user.displayName.length > LONG_NAME_LENGTH ? 'title' : 'display'}
+          tone="gold"
+          className="max-w-full text-center uppercase"
+        >
+          {user.displayName}
+        </Text>
+        <Text variant="caption" tone="on-cover" className="text-center">
+          {joinWithDots(
+            `@${user.handle}`,
+            firstGame && `Fan since ${formatMonth(firstGame.date)}`.replaceAll(' ', '\u00a0'),
           )}
-          <CountsRow
-            isOnCover
-            counts={filtered.counts}
-            pendingKey={isPlayerCountKnown ? undefined : 'players'}
-            onOpenList={links.openList}
-          />
-        </View>
-        {favoriteTeams.map(({ id }) => {
-          const seen = filtered.teams.find(({ team }) => team.id === id);
-          return (
-            seen && <FavoriteTeamRow key={id} seen={seen} onPress={() => links.openSubject('team', id)} />
-          );
-        })}
-        {unseenTeams.length > 0 && (
-          <Text variant="caption" tone="on-cover" className="mx-4 mb-3 text-center">
-            Still to see: {unseenTeams.map(({ name }) => name).join(', ')}
+        </Text>
+      </View>
+      <View className="border-t border-gold/50 px-0.5 py-1.5">
+        {filterLabel !== '' && (
+          <Text variant="overline" tone="gold" className="pt-1 text-center">
+            {filterLabel}
           </Text>
         )}
+        <CountsRow
+          isOnCover
+          counts={filtered.counts}
+          pendingKey={isPlayerCountKnown ? undefined : 'players'}
+          onOpenList={links.openList}
+        />
       </View>
-    </CoverBackground>
+      {favoriteTeams.map(({ id }) => {
+        const seen = filtered.teams.find(({ team }) => team.id === id);
+        return seen && <FavoriteTeamRow key={id} seen={seen} onPress={() => links.openSubject('team', id)} />;
+      })}
+      {unseenTeams.length > 0 && (
+        <Text variant="caption" tone="on-cover" className="mx-4 mb-3 text-center">
+          Still to see: {unseenTeams.map(({ name }) => name).join(', ')}
+        </Text>
+      )}
+    </CoverFrame>
   );
 }

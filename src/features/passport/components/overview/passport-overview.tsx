@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
-import type { AsyncResult } from '@/components/commons/states';
+import type { AsyncStatus } from '@/components/commons/states';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { ScrollBody } from '@/components/ui/scrolling';
@@ -37,9 +37,7 @@ function FirstGamePrompt({ onLogGame, onOpenFinder }: FirstGameActions) {
   );
 }
 
-type Download = Omit<AsyncResult<unknown>, 'data'>;
-
-function PendingBoxScoresNotice({ gameCount, error, refetch }: Download & { gameCount: number }) {
+function PendingBoxScoresNotice({ gameCount, error, refetch }: AsyncStatus & { gameCount: number }) {
   const subject = `stats from ${formatCount(gameCount, 'game')}`;
   if (!error) return <Notice icon={Info} message={`Loading player ${subject}…`} />;
   return (
@@ -53,7 +51,7 @@ interface PassportOverviewProps {
   user: User;
   data: PassportData;
   /** The state of the download of any box scores that `data` lacks. */
-  download: Download;
+  download: AsyncStatus;
   filter: PassportFilter;
   onChangeFilter(filter: PassportFilter): void;
   getLinks(filter: PassportFilter): PassportLinks;
