@@ -54,6 +54,7 @@ export function SelectedChips({
 interface MultiSelectSheetProps extends SelectionProps {
   title: string;
   searchLabel: string;
+  searchPlaceholder?: string;
   emptyHint: string;
   options: AsyncResult<SelectOption[]>;
   maxCount: number;
@@ -63,6 +64,7 @@ interface MultiSelectSheetProps extends SelectionProps {
 export function MultiSelectSheet({
   title,
   searchLabel,
+  searchPlaceholder,
   emptyHint,
   options,
   selectedIds,
@@ -91,7 +93,12 @@ export function MultiSelectSheet({
   return (
     <Sheet isFullHeight title={title} onClose={onClose}>
       <View className="px-4 pt-1">
-        <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
+        <SearchField
+          label={searchLabel}
+          placeholder={searchPlaceholder}
+          value={query}
+          onChangeText={setQuery}
+        />
       </View>
       <AsyncContent result={options}>
         {(items) => (

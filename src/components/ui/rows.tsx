@@ -7,6 +7,8 @@ import { Icon } from './icon';
 import { Text, type Tone } from './text';
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 py-2.5 active:opacity-60';
+/** A 12-letter word still fits between a badge and a check mark on a 320 px screen. */
+const MAX_TITLE_SCALE = 1.75;
 
 interface RowContentProps {
   title: string;
@@ -24,7 +26,12 @@ function RowContent({ title, subtitle, tone, leading, value, isCompact }: RowCon
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
         <View className="grow basis-3/5">
-          <Text variant="emphasis" tone={tone} numberOfLines={isCompact ? 2 : undefined}>
+          <Text
+            variant="emphasis"
+            tone={tone}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            numberOfLines={isCompact ? 2 : undefined}
+          >
             {title}
           </Text>
           {Boolean(subtitle) && (

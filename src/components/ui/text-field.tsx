@@ -55,17 +55,19 @@ export function TextField({ label, hint, error, limit, ...props }: TextFieldProp
 
 interface SearchFieldProps {
   label: string;
+  /** Replaces a `label` that is too long to show in large text. */
+  placeholder?: string;
   value: string;
   onChangeText(text: string): void;
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, ...props }: SearchFieldProps) {
+export function SearchField({ label, placeholder = label, ...props }: SearchFieldProps) {
   return (
     <View className="justify-center">
       <Input
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

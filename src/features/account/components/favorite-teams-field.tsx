@@ -34,6 +34,7 @@ export function FavoriteTeamsField({
         <MultiSelectSheet
           title="Favourite teams"
           searchLabel="Search teams or leagues"
+          searchPlaceholder="Team or league"
           emptyHint="You can add favourites later from your profile."
           options={{ ...catalogue, data: catalogue.isLoaded ? options : undefined }}
           selectedIds={teamIds}

@@ -73,7 +73,12 @@ export function SubjectSearch({
   return (
     <>
       <View className="px-4 pt-2">
-        <SearchField label="Search teams and venues" value={query} onChangeText={setQuery} />
+        <SearchField
+          label="Search teams and venues"
+          placeholder="Team or venue"
+          value={query}
+          onChangeText={setQuery}
+        />
       </View>
       <ListBody
         data={results}

@@ -15,7 +15,13 @@ export function PeopleSearch({ onOpenUser }: { onOpenUser(userId: string): void 
   return (
     <>
       <View className="px-4 pt-2">
-        <SearchField autoFocus label="Search by handle or name" value={text} onChangeText={setText} />
+        <SearchField
+          autoFocus
+          label="Search by handle or name"
+          placeholder="Handle or name"
+          value={text}
+          onChangeText={setText}
+        />
       </View>
       {text.trim() === '' ? (
         <EmptyState

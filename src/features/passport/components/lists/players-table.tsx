@@ -131,7 +131,12 @@ export function PlayersTable({ passport, links }: { passport: Passport; links: P
   return (
     <>
       <View className="gap-1 px-4 pt-2">
-        <SearchField label="Search players or teams" value={query} onChangeText={setQuery} />
+        <SearchField
+          label="Search players or teams"
+          placeholder="Player or team"
+          value={query}
+          onChangeText={setQuery}
+        />
         <LeagueFilter items={passport.teams} leagueId={leagueId} onChange={setLeagueId} />
         <Text variant="caption">
           {joinWithDots(
